@@ -1,0 +1,9 @@
+export const SPORTS = ['badminton', 'pickleball', 'tennis', 'tableTennis', 'other'];
+export const MATCH_TYPES = ['doubles', 'singles'];
+export const TEAM_SIZES = { singles: 1, doubles: 2 };
+export const ROTATION_MODES = ['standard', 'balanced', 'variety', 'similarRatings'];
+export const GROUP_KINDS = ['fixedPartners', 'playTogether'];
+export const GROUP_SIZES = { fixedPartners: { min: 2, max: 2 }, playTogether: { min: 2, max: 4 } };
+export const TAG_COLORS = ['red', 'orange', 'yellow', 'green', 'teal', 'blue', 'purple', 'pink'];
+export const APPEARANCES = ['system', 'light', 'dark'];
+export const LOCALES = ['en', 'zh-Hant'];
