@@ -1,0 +1,13 @@
+/** The screen stays on while the set `activeTags` is not empty. */
+export function createFakeKeepAwake() {
+  const activeTags = new Set();
+  return {
+    activeTags,
+    async activate(tag) {
+      activeTags.add(tag);
+    },
+    async deactivate(tag) {
+      activeTags.delete(tag);
+    },
+  };
+}

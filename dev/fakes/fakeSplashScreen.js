@@ -1,0 +1,9 @@
+export function createFakeSplashScreen() {
+  let isVisible = true;
+  return {
+    isVisible: () => isVisible,
+    hide() {
+      isVisible = false;
+    },
+  };
+}
