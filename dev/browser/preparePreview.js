@@ -1,0 +1,32 @@
+import { createBrowserServices } from './browserServices.js';
+import { loadFonts } from './fonts.js';
+import { createInMemoryStorage } from '../fakes/index.js';
+import { loadScenario } from '../scenarios/index.js';
+
+const PAGE_STYLE = 'input:focus, textarea:focus { outline: none; }';
+
+function addPageStyle() {
+  const styleElement = document.createElement('style');
+  styleElement.textContent = PAGE_STYLE;
+  document.head.append(styleElement);
+}
+
+/**
+ * Prepares the page and resolves to the services for AppRoot. The query parameter `scenario` loads
+ * demo data into memory; `appearance` and `locale` set preferences, with or without a scenario.
+ */
+export async function preparePreview(deviceServices) {
+  const { scenario, appearance, locale } = Object.fromEntries(new URLSearchParams(location.search));
+  const services = createBrowserServices(deviceServices);
+  if (scenario) {
+    services.storage = createInMemoryStorage();
+  }
+  globalThis.previewServices = services;
+
+  addPageStyle();
+  await loadFonts();
+  if (scenario || appearance || locale) {
+    await loadScenario(scenario || null, services, { appearance, locale });
+  }
+  return services;
+}

@@ -1,0 +1,3 @@
+export function createClock() {
+  return { getTime: () => Date.now() };
+}
