@@ -89,10 +89,15 @@ export const sessionSchema = sessionFieldsSchema.extend({
   disabledGroupIds: z.array(idSchema),
 });
 
-export const courtSchema = z.object({
+export const courtFieldsSchema = z.object({ name: titleSchema });
+
+export const sessionFormSchema = sessionFieldsSchema.extend({
+  courts: z.array(courtFieldsSchema.extend({ id: idSchema.optional() })).min(1, 'required'),
+});
+
+export const courtSchema = courtFieldsSchema.extend({
   id: idSchema,
   sessionId: idSchema,
-  name: titleSchema,
   order: countSchema,
   state: z.enum(['free', 'playing', 'unavailable']),
 });
@@ -112,7 +117,7 @@ export const playerSchema = z.object({
   hasArrived: z.boolean(),
   gamesPlayed: countSchema,
   gamesCredit: countSchema,
-  /** Set exactly while `status` is `waiting`. */
+  /** Null while resting or absent. Kept while playing, so that a swap can give the wait back. */
   waitingSince: timestampSchema.nullable(),
   totalWaitMs: countSchema,
   joinedAt: timestampSchema,

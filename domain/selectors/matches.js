@@ -87,3 +87,25 @@ const computeTypicalDurationMs = memoizeByReference((finishedMatches) => {
 export function selectTypicalDurationMs(data) {
   return computeTypicalDurationMs(selectFinishedMatches(data));
 }
+
+/** 'A', 'B' or null. A score decides; without one, the host's choice in `winner` applies. */
+export function getWinner({ scoreA, scoreB, winner }) {
+  if (scoreA === null || scoreB === null) {
+    return winner;
+  }
+  if (scoreA === scoreB) {
+    return null;
+  }
+  return scoreA > scoreB ? 'A' : 'B';
+}
+
+/** The teams of `lineup` with the two players exchanged, wherever either of them appears. */
+export function exchangeInLineup(lineup, firstId, secondId) {
+  const exchangeId = (id) => {
+    if (id === firstId) {
+      return secondId;
+    }
+    return id === secondId ? firstId : id;
+  };
+  return { teamA: lineup.teamA.map(exchangeId), teamB: lineup.teamB.map(exchangeId) };
+}
