@@ -8,6 +8,7 @@ import { getPlayerIds } from './selectors/matches.js';
 
 /** The name of a session, court or player whose record was lost. */
 export const PLACEHOLDER_NAME = '?';
+const PLACEHOLDER_COURT_ID = 'placeholder';
 
 /** Merges `getChanges(record)` into each record. Keeps every reference that it does not alter. */
 function correctRecords(records, getChanges) {
@@ -75,12 +76,14 @@ function repairCourts(courts, matches, session) {
   const isSorted = courts.every((court, index) => !(courts[index - 1]?.order > court.order));
   const sortedCourts = isSorted ? courts : [...courts].sort((a, b) => a.order - b.order);
   const nextOrder = Math.max(-1, ...courts.map((court) => court.order)) + 1;
-  const allCourts = addMissingRecords(sortedCourts, occupiedIds, (id, index) => ({
+  const hasNoCourt = courts.length === 0 && occupiedIds.size === 0;
+  const requiredIds = hasNoCourt ? [PLACEHOLDER_COURT_ID] : occupiedIds;
+  const allCourts = addMissingRecords(sortedCourts, requiredIds, (id, index) => ({
     id,
     sessionId: session.id,
     name: PLACEHOLDER_NAME,
     order: nextOrder + index,
-    state: 'playing',
+    state: 'free',
   }));
   return correctRecords(allCourts, ({ id, state }) => {
     const idleState = state === 'playing' ? 'free' : state;
@@ -115,7 +118,7 @@ function repairPlayers(players, matches, session) {
   );
   return correctRecords(allPlayers, (player) => {
     if (playingIds.has(player.id)) {
-      return { status: 'playing', waitingSince: null };
+      return { status: 'playing' };
     }
     const status =
       player.status === 'playing' ? (player.pendingStatus ?? 'waiting') : player.status;
@@ -158,8 +161,8 @@ function repairPlayerTags(playerTags, players, tags) {
 
 /**
  * Returns SessionData in which every id resolves, except `contactId` and the `courtId` of an ended
- * match, and in which court, match and player states agree. A collection that needs no repair
- * keeps its reference.
+ * match, in which court, match and player states agree, and which has at least one court. A
+ * collection that needs no repair keeps its reference.
  */
 export function repairSession(data) {
   const { session } = data;

@@ -18,6 +18,7 @@ import {
   salvageRecords,
 } from './salvage.js';
 import { MATCH_TYPES, ROTATION_MODES } from '../constants/options.js';
+import { MS_PER_MINUTE } from '../constants/time.js';
 import { PLACEHOLDER_NAME, repairSession } from '../domain/repairSession.js';
 import {
   DEFAULT_PREFERENCES,
@@ -29,11 +30,12 @@ import {
 const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 function createSessionDefaults(id, now) {
+  const localTime = now - new Date(now).getTimezoneOffset() * MS_PER_MINUTE;
   return {
     id,
     name: PLACEHOLDER_NAME,
     sport: 'other',
-    date: new Date(now).toISOString().slice(0, ISO_DATE_LENGTH),
+    date: new Date(localTime).toISOString().slice(0, ISO_DATE_LENGTH),
     endTime: null,
     defaultType: MATCH_TYPES[0],
     rotationMode: ROTATION_MODES[0],

@@ -45,6 +45,11 @@ it('adds no court for an ended match', () => {
   expect(repairWith({ courts: data.courts.slice(0, 1) }).courts).toHaveLength(1);
 });
 
+it('adds a free placeholder when every court is lost', () => {
+  const { courts } = repairWith({ courts: [], matches: [] });
+  expect(courts).toMatchObject([{ name: '?', state: 'free' }]);
+});
+
 it('frees the court and the players of a lost match', () => {
   const { courts, players } = repairWith({ matches: [] });
   expect(courts[0].state).toBe('free');

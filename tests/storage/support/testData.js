@@ -105,7 +105,7 @@ export function createTestSessionData(sessionId, size = {}) {
       hasArrived: true,
       gamesPlayed: gameCounts.get(id) ?? 0,
       gamesCredit: 0,
-      waitingSince: index < 4 ? null : START_TIME,
+      waitingSince: START_TIME,
       totalWaitMs: 30 * MS_PER_MINUTE,
       joinedAt: START_TIME,
     })),
