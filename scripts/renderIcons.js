@@ -12,7 +12,7 @@ const BACKGROUND_STYLE = `main { background: ${appConfig.expo.backgroundColor} }
 const MONOCHROME_STYLE = 'svg { filter: brightness(0) invert(1) } #court-surface { fill: none }';
 
 /** Keeps the logo inside the safe zone of Android's adaptive icons, 66 of 108 dp in diameter. */
-const ADAPTIVE_SCALE = 0.62;
+const ADAPTIVE_SCALE = 0.6;
 
 const ICONS = [
   { fileName: 'icon.png', size: 1024, scale: 0.96, style: BACKGROUND_STYLE },
