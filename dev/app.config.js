@@ -1,8 +1,12 @@
+import path from 'node:path';
+
 import appConfig from '../app.json' with { type: 'json' };
 
-/** The release configuration, with its "./" paths made relative to this directory. */
+const resolveFromRoot = (relativePath) => path.join(import.meta.dirname, '..', relativePath);
+
+/** The release configuration, with its "./" paths made absolute. */
 const releaseConfig = JSON.parse(JSON.stringify(appConfig.expo), (key, value) =>
-  typeof value === 'string' && value.startsWith('./') ? `.${value}` : value,
+  typeof value === 'string' && value.startsWith('./') ? resolveFromRoot(value) : value,
 );
 const { android, ios } = releaseConfig;
 
@@ -19,5 +23,5 @@ export default {
       (permission) => permission !== 'android.permission.INTERNET',
     ),
   },
-  web: { favicon: '../assets/favicon.png' },
+  web: { favicon: resolveFromRoot('assets/favicon.png') },
 };
