@@ -8,6 +8,7 @@ import {
   saveContact,
   saveGroup,
 } from '../domain/transitions/contacts.js';
+
 import { revertContactChanges } from './undo.js';
 
 /** Each action returns a refusal or `{ changes }`, which `undoContactAction` takes. */

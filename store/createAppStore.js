@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { preferencesSchema } from '../domain/schemas.js';
 import { createRepository } from '../storage/repository.js';
+
 import { createContactActions } from './contactActions.js';
 import { createDataActions } from './dataActions.js';
 import { createSessionActions } from './sessionActions.js';

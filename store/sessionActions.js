@@ -1,7 +1,7 @@
 import { diffRecords } from '../domain/recordChanges.js';
 import { assertLegal, IllegalTransitionError } from '../domain/refusals.js';
 import * as transitions from '../domain/transitions/index.js';
-import { previewTurnover } from '../domain/transitions/matchEnd.js';
+
 import { pushUndoStep } from './undo.js';
 
 /**
@@ -49,9 +49,5 @@ export function createSessionActions({ getState, commit, getContext }) {
     actionName,
     createAction(actionName, transition),
   ]);
-  return {
-    ...Object.fromEntries(actionEntries),
-    /** Changes nothing: returns the session as Finish and Generate would leave it. */
-    previewTurnover: (input) => previewTurnover(getState().openSession, input, getContext()),
-  };
+  return Object.fromEntries(actionEntries);
 }

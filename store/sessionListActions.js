@@ -1,8 +1,9 @@
 import { assertLegal, checkLimit } from '../domain/refusals.js';
 import { createSession, duplicateSession } from '../domain/transitions/sessionLifecycle.js';
+
 import { getOpeningChanges, selectSession, selectSessionCount } from './state.js';
 
-/** Actions on whole sessions. Creating, duplicating or undeleting a session also opens it. */
+/** Actions on whole sessions. Creating or duplicating a session also opens it. */
 export function createSessionListActions({ getState, setState, commit, getContext, repository }) {
   /** Validates the session's records and makes it the target of the session actions. */
   function openSession({ sessionId }) {
@@ -20,14 +21,34 @@ export function createSessionListActions({ getState, setState, commit, getContex
     return {};
   }
 
+  function checkSessionLimit() {
+    return checkLimit('sessions', selectSessionCount(getState()) + 1);
+  }
+
   function addSession(data) {
-    const state = getState();
-    const refusal = data.refusal ?? checkLimit('sessions', selectSessionCount(state) + 1)?.refusal;
+    const refusal = data.refusal ?? checkSessionLimit()?.refusal;
     if (refusal) {
       return { refusal };
     }
-    commit(getOpeningChanges(state, data));
+    commit(getOpeningChanges(getState(), data));
     return { sessionId: data.session.id };
+  }
+
+  function duplicateStoredSession({ sessionId, ...input }) {
+    openSession({ sessionId });
+    return addSession(duplicateSession(getState().openSession, input, getContext()));
+  }
+
+  function undeleteSession({ deletedSession }) {
+    const state = getState();
+    const sessionId = deletedSession.session.id;
+    assertLegal(!selectSession(state, sessionId), `undeleteSession: session ${sessionId} exists`);
+    const limitRefusal = checkSessionLimit();
+    if (limitRefusal) {
+      return limitRefusal;
+    }
+    commit({ closedSessions: new Map(state.closedSessions).set(sessionId, deletedSession) });
+    return {};
   }
 
   function deleteSession({ sessionId }) {
@@ -39,12 +60,9 @@ export function createSessionListActions({ getState, setState, commit, getContex
 
   return {
     openSession,
-    deleteSession,
     createSession: (input) => addSession(createSession(input, getContext())),
-    duplicateSession({ sessionId, ...input }) {
-      openSession({ sessionId });
-      return addSession(duplicateSession(getState().openSession, input, getContext()));
-    },
-    undeleteSession: ({ deletedSession }) => addSession(deletedSession),
+    duplicateSession: duplicateStoredSession,
+    deleteSession,
+    undeleteSession,
   };
 }

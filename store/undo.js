@@ -5,6 +5,7 @@
 import { MAX_UNDO_STEPS } from '../constants/limits.js';
 import { applyChanges, invertChanges } from '../domain/recordChanges.js';
 import { assertLegal, checkLimit } from '../domain/refusals.js';
+
 import { selectSession, selectUndoHistory } from './state.js';
 
 function setUndoHistory(state, undoHistory) {

@@ -1,5 +1,6 @@
 import { groupBy, indexById } from '../../utils/collections.js';
 import { memoizeByReference, memoizeLatest } from '../../utils/memoize.js';
+
 import { getNameKey, getProfile } from './contacts.js';
 import { createDisplayNames } from './displayNames.js';
 import { hasPlayer } from './matches.js';

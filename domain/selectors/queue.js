@@ -1,5 +1,6 @@
 import { TEAM_SIZES } from '../../constants/options.js';
 import { selectWaitingOrder } from '../rotation/waitingOrder.js';
+
 import { getPlayerIds, selectFreeCourts, selectQueue } from './matches.js';
 
 export function selectMatchSize(data) {

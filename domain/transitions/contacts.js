@@ -5,6 +5,7 @@ import { findById, updateById, updateByIds } from '../../utils/collections.js';
 import { assertLegal, checkLimit, parseFields } from '../refusals.js';
 import { contactFieldsSchema, groupFieldsSchema } from '../schemas.js';
 import { indexContacts } from '../selectors/contacts.js';
+
 import { getRecord } from './records.js';
 
 function createContact(fields, { now, createId }) {

@@ -1,6 +1,7 @@
 import { findById, updateById, updateByIds } from '../../utils/collections.js';
 import { checkLimit, createRefusal, parseFields } from '../refusals.js';
 import { courtFieldsSchema } from '../schemas.js';
+
 import { setCourtState } from './matchStart.js';
 import { getCourt, getRecord } from './records.js';
 

@@ -1,5 +1,6 @@
 import { updateById } from '../../utils/collections.js';
 import { getPlayerIds } from '../selectors/matches.js';
+
 import { parseResult } from './matchEnd.js';
 import { updatePlayers } from './playerStates.js';
 import { getMatch } from './records.js';

@@ -1,6 +1,7 @@
 import { parseFields } from '../refusals.js';
 import { matchResultSchema } from '../schemas.js';
 import { getPlayerIds, getWinner, selectQueue } from '../selectors/matches.js';
+
 import { setCourtState, startMatch } from './matchStart.js';
 import { getOffCourtChanges, updatePlayers } from './playerStates.js';
 import { assertLineupAvailable, fillQueue } from './queue.js';

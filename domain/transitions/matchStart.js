@@ -1,6 +1,7 @@
 import { updateById } from '../../utils/collections.js';
 import { assertLegal } from '../refusals.js';
 import { getPlayerIds, selectFreeCourts, selectQueue } from '../selectors/matches.js';
+
 import { getCourtEntryChanges, updatePlayers } from './playerStates.js';
 import { explainUnfilledQueue, fillQueue } from './queue.js';
 import { moveMatchToEnd } from './queueRebuild.js';

@@ -2,6 +2,7 @@
 import { createRefusal } from '../refusals.js';
 import { rankSubstitutes } from '../rotation/substitutes.js';
 import { selectActiveMatch } from '../selectors/matches.js';
+
 import {
   getArrivalChanges,
   getOffCourtChanges,

@@ -4,6 +4,7 @@ import { assertLegal, checkLimit, createRefusal } from '../refusals.js';
 import { isValidLineup } from '../schemas.js';
 import { getPlayerIds, selectFreeCourts, selectQueue } from '../selectors/matches.js';
 import { selectAvailablePlayers, selectIsNextInLine, selectMatchSize } from '../selectors/queue.js';
+
 import {
   createQueuedMatch,
   moveMatchToEnd,

@@ -4,6 +4,7 @@ import { assertLegal } from '../refusals.js';
 import { getProfile } from '../selectors/contacts.js';
 import { selectOnCourtMatches, selectQueue } from '../selectors/matches.js';
 import { selectPlayEndTime } from '../selectors/waits.js';
+
 import { endCourtMatch } from './matchEnd.js';
 import { getWaitEndChanges, updatePlayers } from './playerStates.js';
 import { cancelQueuedMatch } from './queue.js';

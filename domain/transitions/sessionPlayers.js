@@ -4,6 +4,7 @@ import { assertLegal, checkLimit } from '../refusals.js';
 import { ratingSchema } from '../schemas.js';
 import { indexContacts } from '../selectors/contacts.js';
 import { selectCanRemovePlayer } from '../selectors/players.js';
+
 import { resolveEntries } from './contacts.js';
 import { getArrivalChanges, updatePlayers } from './playerStates.js';
 import { checkOutPlayers, resumePlayers } from './playerStatus.js';

@@ -1,5 +1,6 @@
 import { assertLegal, parseFields } from '../refusals.js';
 import { sessionFormSchema, sessionSchema } from '../schemas.js';
+
 import { setCourts } from './courts.js';
 import { rebuildQueue } from './queueRebuild.js';
 

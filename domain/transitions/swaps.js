@@ -2,6 +2,7 @@ import { updateByIds } from '../../utils/collections.js';
 import { assertLegal } from '../refusals.js';
 import { exchangeInLineup, hasPlayer, selectActiveMatch } from '../selectors/matches.js';
 import { selectAvailablePlayers } from '../selectors/queue.js';
+
 import {
   getCourtEntryChanges,
   getCourtWithdrawalChanges,

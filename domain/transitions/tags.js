@@ -3,6 +3,7 @@ import { normalizeForSearch } from '../../utils/text.js';
 import { checkLimit, createFieldRefusal, parseFields } from '../refusals.js';
 import { tagFieldsSchema } from '../schemas.js';
 import { selectTaggedPlayerIds } from '../selectors/players.js';
+
 import { getPlayer, getRecord } from './records.js';
 
 /** Validates the text and color of the tag `tagId`, or of a new tag if `tagId` is undefined. */
