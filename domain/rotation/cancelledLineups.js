@@ -1,5 +1,6 @@
-import { toIdLineup } from './candidatePool.js';
 import { getPlayerIds } from '../selectors/matches.js';
+
+import { toIdLineup } from './candidatePool.js';
 
 const joinSorted = (ids) => [...ids].sort().join();
 const getPlayersKey = (lineup) => joinSorted(getPlayerIds(lineup));

@@ -5,11 +5,12 @@
  * - A unit is the candidates who are scheduled together: a merged group, or one ungrouped player.
  * - Inside `rotation/`, a lineup holds candidates. `toIdLineup` converts it for other modules.
  */
+import { MS_PER_SECOND } from '../../constants/time.js';
+import { getProfile } from '../selectors/contacts.js';
+
 import { getGamesCount } from './gamesCredit.js';
 import { getMatchIndexes, selectMatchHistory } from './history.js';
 import { getWaitMs } from './waitingOrder.js';
-import { MS_PER_SECOND } from '../../constants/time.js';
-import { getProfile } from '../selectors/contacts.js';
 
 const GAMES_BONUS_PER_GAME = 4;
 

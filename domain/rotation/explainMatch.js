@@ -1,10 +1,11 @@
+import { indexById } from '../../utils/collections.js';
+import { memoizeByReference } from '../../utils/memoize.js';
+import { getPlayerIds, hasPlayer } from '../selectors/matches.js';
+
 import { createCandidatePool, toCandidateLineup } from './candidatePool.js';
 import { NO_GROUP_RULES, resolveLineupGroups } from './groups.js';
 import { measureLineup } from './score.js';
 import { getWaitMs } from './waitingOrder.js';
-import { indexById } from '../../utils/collections.js';
-import { memoizeByReference } from '../../utils/memoize.js';
-import { getPlayerIds, hasPlayer } from '../selectors/matches.js';
 
 const indexPlayers = memoizeByReference(indexById);
 

@@ -1,8 +1,9 @@
+import { findById } from '../../utils/collections.js';
+import { hasPlayer, selectQueue } from '../selectors/matches.js';
+
 import { findSchedulableIds } from './groupAvailability.js';
 import { DOUBLES_PLAYER_COUNT, resolveGroups } from './groups.js';
 import { selectUnlockedPlayers, selectWaitingOrder } from './waitingOrder.js';
-import { findById } from '../../utils/collections.js';
-import { hasPlayer, selectQueue } from '../selectors/matches.js';
 
 /** The name of the group that holds `playerId` and `memberId`, or else one that holds `playerId`. */
 function findGroupName({ activeGroups }, playerId, memberId) {

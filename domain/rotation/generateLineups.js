@@ -1,3 +1,5 @@
+import { TEAM_SIZES } from '../../constants/options.js';
+
 import { createLineupFilters } from './cancelledLineups.js';
 import { createCandidatePool, toIdLineup } from './candidatePool.js';
 import { removeIncompleteGroups } from './groupAvailability.js';
@@ -6,7 +8,6 @@ import { createBuckets } from './placements.js';
 import { repartitionLineups } from './repartition.js';
 import { findBestLineup } from './search.js';
 import { selectUnqueuedPlayers } from './waitingOrder.js';
-import { TEAM_SIZES } from '../../constants/options.js';
 
 /** The best lineup of the first unscheduled candidate who has one, under the strictest filter. */
 function findNextLineup(pool, buckets, matchType, lineupFilters) {
@@ -64,12 +65,12 @@ export function generateLineups(data, { lineupCount, simultaneousCount }, contex
 
   const leftoverCount = players.length - lineupSize * Math.min(maxCount, simultaneousCount);
   const isLastUngrouped = !groupRules.mergedGroupByPlayerId.has(players[players.length - 1].id);
-  if (simultaneousCount > 1 && leftoverCount === 1 && isLastUngrouped) {
-    const lineups = generateFromPlayers(data, players.slice(0, -1), counts, context);
-    // A group may need the last player to complete its lineup.
-    if (lineups.length === maxCount) {
-      return lineups;
-    }
+  const generateFrom = (somePlayers) => generateFromPlayers(data, somePlayers, counts, context);
+  if (simultaneousCount < 2 || leftoverCount !== 1 || !isLastUngrouped) {
+    return generateFrom(players);
   }
-  return generateFromPlayers(data, players, counts, context);
+  // The last player sits out, unless a group needs them to complete one more lineup.
+  const lineups = generateFrom(players.slice(0, -1));
+  const lineupsWithLast = lineups.length < maxCount ? generateFrom(players) : [];
+  return lineupsWithLast.length > lineups.length ? lineupsWithLast : lineups;
 }

@@ -1,3 +1,6 @@
+import { MS_PER_MINUTE } from '../../constants/time.js';
+import { selectFirstStartTime, selectFreeCourts, selectQueue } from '../selectors/matches.js';
+
 import { allowAnyLineup } from './cancelledLineups.js';
 import { createCandidatePool, toIdLineup } from './candidatePool.js';
 import { findSchedulableIds } from './groupAvailability.js';
@@ -5,8 +8,6 @@ import { createGroupRules, DOUBLES_PLAYER_COUNT, NO_GROUP_RULES, resolveGroups }
 import { createBuckets } from './placements.js';
 import { findBestLineup } from './search.js';
 import { selectUnlockedPlayers, selectUnqueuedPlayers } from './waitingOrder.js';
-import { MS_PER_MINUTE } from '../../constants/time.js';
-import { selectFirstStartTime, selectFreeCourts, selectQueue } from '../selectors/matches.js';
 
 const LONG_WAIT_MS = 20 * MS_PER_MINUTE;
 

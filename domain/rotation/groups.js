@@ -1,6 +1,7 @@
-import { isInRotation } from './gamesCredit.js';
 import { TEAM_SIZES } from '../../constants/options.js';
 import { memoizeLatest } from '../../utils/memoize.js';
+
+import { isInRotation } from './gamesCredit.js';
 
 export const DOUBLES_PLAYER_COUNT = 2 * TEAM_SIZES.doubles;
 

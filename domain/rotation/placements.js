@@ -106,6 +106,11 @@ export function createBuckets(pool) {
 
 /** The summed cost of the pairs with one member in `first` and one in `second`. */
 export function getCrossCost(pool, weights, first, second) {
+  // The search's innermost step, nearly always between two ungrouped players.
+  if (first.members.length === 1 && second.members.length === 1) {
+    const pairCounts = getPairCounts(pool, first.members[0]);
+    return getPairCost(weights, pairCounts, second.members[0].index, first.teams === second.teams);
+  }
   let cost = 0;
   for (let firstIndex = 0; firstIndex < first.members.length; firstIndex++) {
     const pairCounts = getPairCounts(pool, first.members[firstIndex]);

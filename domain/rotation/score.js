@@ -1,5 +1,6 @@
-import { getPairCounts } from './history.js';
 import { sumBy } from '../../utils/collections.js';
+
+import { getPairCounts } from './history.js';
 
 const WAIT_WEIGHT = 3;
 const REPEAT_WEIGHT = 1.5;
@@ -99,5 +100,6 @@ export function getPairCost(weights, pairCounts, otherIndex, isTeammate) {
 }
 
 export function getRatingCost(weights, ratingDifference, ratingRange) {
-  return weights.gap * Math.abs(ratingDifference) + weights.range * ratingRange;
+  const ratingGap = ratingDifference < 0 ? -ratingDifference : ratingDifference;
+  return weights.gap * ratingGap + weights.range * ratingRange;
 }

@@ -6,14 +6,19 @@
  * gain includes its pair cost with the required unit. The remaining pair costs are never negative,
  * so a sum of gains is an upper bound. Groups are branched on whole, so every leaf is legal.
  */
+import { sumBy } from '../../utils/collections.js';
+
 import { getCrossCost, getOwnGain, listPlacements, toLineup } from './placements.js';
 import { createWeights, getGain, getRatingCost } from './score.js';
 
-/** By match type and shape of the required unit, the lists of shapes that complete a lineup. */
+/**
+ * By match type and shape of the required unit, the lists of shapes that complete a lineup. Team B
+ * comes first, because its partnership is the largest cost that the bound leaves out.
+ */
 const COMPLETIONS = {
   singles: { A: [['B']] },
   doubles: {
-    A: [['A', 'B', 'B'], ['A', 'BB'], ['AB', 'B'], ['ABB']],
+    A: [['B', 'B', 'A'], ['BB', 'A'], ['AB', 'B'], ['ABB']],
     AA: [['B', 'B'], ['BB']],
     AB: [['A', 'B'], ['AB']],
     AAB: [['B']],
@@ -91,17 +96,17 @@ function visitPlacements(search, depth, startIndex, score) {
   const { placements } = buckets[depth];
   for (let index = startIndex; index < placements.length; index++) {
     const placement = placements[index];
-    const remainingGain = isBucketRepeated ? laterGain + placement.gain : laterGain;
+    const minScore = search.bestScore - (isBucketRepeated ? laterGain + placement.gain : laterGain);
     let nextScore = score + placement.gain;
-    if (nextScore + remainingGain <= search.bestScore) {
+    if (nextScore <= minScore) {
       return;
     }
-    for (let chosenIndex = 0; chosenIndex < depth; chosenIndex++) {
+    for (let chosenIndex = 0; chosenIndex < depth && nextScore > minScore; chosenIndex++) {
       const chosen = chosenPlacements[chosenIndex];
       nextScore -=
         chosen.unit === placement.unit ? Infinity : getCrossCost(pool, weights, chosen, placement);
     }
-    if (nextScore + remainingGain > search.bestScore) {
+    if (nextScore > minScore) {
       chosenPlacements[depth] = placement;
       visitPlacements(search, depth + 1, isBucketRepeated ? index + 1 : 0, nextScore);
     }
@@ -109,8 +114,14 @@ function visitPlacements(search, depth, startIndex, score) {
 }
 
 function visitCombination(search, ratingCost) {
-  search.buckets.forEach((bucket) => bucket.isSorted || sortBucket(search, bucket));
-  visitPlacements(search, 0, 0, search.requiredGain - ratingCost);
+  search.buckets.forEach((bucket) => {
+    if (!bucket.isSorted) {
+      sortBucket(search, bucket);
+    }
+  });
+  if (search.buckets.every((bucket) => bucket.maxGain > -Infinity)) {
+    visitPlacements(search, 0, 0, search.requiredGain - ratingCost);
+  }
 }
 
 /** Chooses a bucket from each of `search.bucketLists`. The other parameters cover those chosen. */
@@ -156,14 +167,13 @@ function visitCompletion(search, bucketLists) {
       visitLeaf(search, score);
     }
   } else if (bucketLists.every((buckets) => buckets.length > 0)) {
-    const maxGains = bucketLists.map((buckets) => Math.max(...buckets.map(getMaxGain)));
-    search.laterGains = maxGains.map((_, depth) => maxGains.slice(depth + 1).reduce(add, 0));
+    const maxGains = bucketLists.map((buckets) =>
+      Math.max(...buckets.map(({ maxGain }) => maxGain)),
+    );
+    search.laterGains = maxGains.map((_, depth) => sumBy(maxGains.slice(depth + 1), Number));
     visitBuckets(search, 0, 0, requiredGain, ratingDifference, minRating, maxRating);
   }
 }
-
-const getMaxGain = (bucket) => bucket.maxGain;
-const add = (first, second) => first + second;
 
 /**
  * The lineup with the highest score among those that hold `requiredCandidate`, take the other

@@ -1,8 +1,9 @@
+import { hasPlayer } from '../selectors/matches.js';
+
 import { createCandidatePool, toCandidateLineup } from './candidatePool.js';
 import { resolveLineupGroups } from './groups.js';
 import { createWeights, measureLineup, scoreLineup } from './score.js';
 import { selectUnlockedPlayers } from './waitingOrder.js';
-import { hasPlayer } from '../selectors/matches.js';
 
 /**
  * The ids of the waiting players who are in neither `lineup` nor a locked match, by descending

@@ -1,6 +1,7 @@
-import { getGamesCount } from './gamesCredit.js';
 import { memoizeByReference } from '../../utils/memoize.js';
 import { getPlayerIds, selectQueue } from '../selectors/matches.js';
+
+import { getGamesCount } from './gamesCredit.js';
 
 // `players` is in check-in order and the sort is stable, which makes check-in the last key.
 const sortWaitingPlayers = memoizeByReference((players) =>
