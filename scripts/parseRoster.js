@@ -2,6 +2,8 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { normalizeEncoding } from '@exodus/bytes/encoding.js';
+
 import { parseRosterFile } from '../domain/roster/parseRoster.js';
 
 const USAGE = 'Usage: npm run -s parse-roster -- FILE [--encoding NAME]';
@@ -13,6 +15,9 @@ function describeRefusal({ code, extension, maxMegabytes }) {
 }
 
 function readPlayers(path, encoding) {
+  if (!normalizeEncoding(encoding)) {
+    throw new Error(`--encoding ${encoding} is not a known encoding`);
+  }
   const { refusal, roster, hasUndecodableText } = parseRosterFile({
     name: path,
     bytes: readFileSync(path),

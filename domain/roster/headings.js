@@ -1,4 +1,5 @@
 /** Recognizes the lines that start a section, and the status words in a remark. */
+import { classifyText } from './notices.js';
 import {
   BRACKETED,
   CLOSING_BRACKETS,
@@ -7,7 +8,6 @@ import {
   DATE,
   FEE,
   HAN,
-  LETTER_PATTERN,
   OPENING_BRACKETS,
   TIME,
   TIME_RANGE,
@@ -17,87 +17,111 @@ import { FILLER_TERMS, GROUP_TERMS, HEADING_TERMS, SHORT_HEADING_TERMS } from '.
 /** A heading's keyword is within this many characters of the start of its line. */
 const MAX_LABEL_LENGTH = 80;
 
-const createKeywordPatterns = (termsByType) =>
+const createKeywords = (termsByType) =>
   Object.entries(termsByType).map(([type, terms]) => ({ type, pattern: createTermPattern(terms) }));
 
-const KEYWORDS = createKeywordPatterns(HEADING_TERMS);
-const SHORT_KEYWORDS = createKeywordPatterns(SHORT_HEADING_TERMS);
-const GROUP = [TIME_RANGE, TIME, DATE, createTermSource(GROUP_TERMS)].join('|');
-/** A short keyword for `confirmed` ranks last, so that "Out" wins in "Players out". */
+const KEYWORDS = createKeywords(HEADING_TERMS);
+const GROUP = `(?:${[TIME_RANGE, TIME, DATE, createTermSource(GROUP_TERMS)].join('|')})`;
+/** `confirmed` ranks below the short keywords, so that "Players out" is `absent`. */
 const RANKED_KEYWORDS = [
-  ...KEYWORDS.slice(0, -1),
-  ...SHORT_KEYWORDS,
-  ...KEYWORDS.slice(-1),
+  ...KEYWORDS.filter(({ type }) => type !== 'confirmed'),
+  ...createKeywords(SHORT_HEADING_TERMS),
+  ...KEYWORDS.filter(({ type }) => type === 'confirmed'),
   { type: 'group', pattern: new RegExp(GROUP, 'i') },
 ];
 
-const KEYWORD = createTermSource(Object.values(HEADING_TERMS).join(', '));
-const SHORT_KEYWORD = createTermSource(Object.values(SHORT_HEADING_TERMS).join(', '));
-const LABEL_WORD = [KEYWORD, SHORT_KEYWORD, GROUP, FEE, createTermSource(FILLER_TERMS)].join('|');
-
-/** The longest run of keywords, fillers, bracketed remarks and punctuation at the start. */
-const LABEL_PATTERN = new RegExp(
-  `^(?:${LABEL_WORD}|(?<=[\\w${HAN}] ?)${BRACKETED}|[^\\w${HAN}\\u00c0-\\u1fff:])*`,
-  'i',
-);
-const REMARK_PATTERN = new RegExp(`(?<=[\\w${HAN}] ?)${BRACKETED}`, 'g');
+const KEYWORD_PATTERN = createTermPattern(Object.values(HEADING_TERMS).join(', '), 'gi');
+const REMARK = `(?=[${OPENING_BRACKETS}])(?<=[\\w${HAN}] ?)${BRACKETED}`;
+const REMARK_PATTERN = new RegExp(REMARK, 'g');
+const LABEL_PARTS = [
+  REMARK,
+  `[^\\w${HAN}\\u00c0-\\u1fff:$£€]`,
+  KEYWORD_PATTERN.source,
+  GROUP,
+  createTermSource([...Object.values(SHORT_HEADING_TERMS), FILLER_TERMS].join(', ')),
+  FEE,
+];
+/** The run of keywords, fillers, bracketed remarks and punctuation at the start of a line. */
+const LABEL_PATTERN = new RegExp(`^(?:${LABEL_PARTS.join('|')})*`, 'i');
+const COLON_PATTERN = /(?<!\d):|:(?!\d\d)/;
+const LABEL_END_PATTERN = new RegExp(`[${CLOSING_BRACKETS}]| [-–—] (?!\\d)|(?<=[${HAN}])[ -]`);
+const HAN_PAIR_PATTERN = new RegExp(`[${HAN}]{2}`);
+const TIME_RANGE_PATTERN = new RegExp(TIME_RANGE, 'i');
 const LEADING_TIME_RANGE_PATTERN = new RegExp(`^[^\\w${HAN}]*${TIME_RANGE}`, 'i');
-const LABEL_END_PATTERN = new RegExp(
-  `(?<!\\d):|:(?!\\d\\d)|[${CLOSING_BRACKETS}](?! ?[:(])| [-–—] (?!\\d)`,
-);
 
 function findType(text, keywords) {
   return keywords.find(({ pattern }) => pattern.test(text))?.type;
 }
 
+/** Returns the section type of a keyword anywhere outside brackets, as in "額滿後請排候補". */
+export function findKeywordType(text) {
+  const start = text.slice(0, MAX_LABEL_LENGTH).replace(REMARK_PATTERN, ' ');
+  return start.search(KEYWORD_PATTERN) < 0 ? undefined : findType(start, KEYWORDS);
+}
+
+/** True for a line that may name a time slot, as in "Night owls (8-10pm)". */
+export function hasTimeRange(text) {
+  return TIME_RANGE_PATTERN.test(text.slice(0, MAX_LABEL_LENGTH));
+}
+
 function findLabelType(label) {
   const type = findType(label.replace(REMARK_PATTERN, ' '), RANKED_KEYWORDS);
   // "7-9pm (waitlist)" takes its type from the remark; "Players (no reserves)" does not.
-  return type === 'group' ? (findType(label, KEYWORDS.slice(0, 2)) ?? type) : type;
+  return type === 'group' ? (findRemarkStatus(label).status ?? type) : type;
 }
 
-function isLabel(text) {
-  return LABEL_PATTERN.exec(text)[0].length === text.length;
+/** A colon makes a heading of any words with a keyword, unless they are an instruction. */
+function findTypeBeforeColon(words) {
+  const otherWords = words.replace(REMARK_PATTERN, ' ').replace(KEYWORD_PATTERN, 'x');
+  return classifyText(otherWords) === 'notice' ? undefined : findKeywordType(words);
 }
 
 /**
- * Returns `{ type, rest, isDelimited }` when `text` starts with a heading, otherwise null. `rest`
- * is the text after the heading, and `isDelimited` tells that punctuation separates the two.
+ * Returns `{ type, rest, isDelimited }` when `text` starts with a heading, otherwise null. `type`
+ * is a key of HEADING_TERMS, or `group`. `rest` is the text after the heading, and `isDelimited`
+ * is true when punctuation separates the two.
  */
 export function matchHeading(text) {
   const start = text.slice(0, MAX_LABEL_LENGTH);
   const label = LABEL_PATTERN.exec(start)[0];
-  const type = label === '' ? undefined : findLabelType(label);
-  if (!type) {
-    return null;
-  }
-  const endMatch = LABEL_END_PATTERN.exec(start);
-  const endIndex = endMatch ? endMatch.index + endMatch[0].length : 0;
-  if (
-    endMatch &&
-    endMatch.index <= label.length &&
-    isLabel(start.slice(0, endIndex).replace(/:$/, ''))
-  ) {
-    const delimitedType = findLabelType(start.slice(0, endIndex));
-    const rest = text.slice(endIndex).trim();
-    if (delimitedType && (delimitedType !== 'group' || label.length < text.length)) {
-      return { type: delimitedType, rest, isDelimited: true };
+  const createMatch = (type, endIndex, isDelimited) =>
+    type ? { type, rest: text.slice(endIndex).trim(), isDelimited } : null;
+
+  const colonIndex = start.includes(':') ? start.search(COLON_PATTERN) : -1;
+  if (colonIndex >= label.length) {
+    const words = start.slice(0, colonIndex);
+    const type = words === label ? findLabelType(label) : findTypeBeforeColon(words);
+    if (type) {
+      return createMatch(type, colonIndex + 1, true);
     }
   }
-  const rest = text.slice(label.length);
-  const isDelimited = rest === '' || (/[\u3400-\u9fff] $/.test(label) && LETTER_PATTERN.test(rest));
-  return { type, rest, isDelimited: isDelimited || LEADING_TIME_RANGE_PATTERN.test(label) };
+  if (label === '') {
+    return null;
+  }
+  if (label === text) {
+    return createMatch(findLabelType(label), label.length, true);
+  }
+  const type = findLabelType(label);
+  // A group word can be the start of a name, as 周天 is of 周天成.
+  if (type === 'group' && HAN_PAIR_PATTERN.test(text.slice(label.length - 1, label.length + 1))) {
+    return null;
+  }
+  const endIndex = label.search(LABEL_END_PATTERN);
+  if (endIndex >= 0 && type === findLabelType(label.slice(0, endIndex))) {
+    return createMatch(
+      type,
+      endIndex + 1,
+      type !== 'group' || LEADING_TIME_RANGE_PATTERN.test(label),
+    );
+  }
+  return createMatch(type, label.length, LEADING_TIME_RANGE_PATTERN.test(label));
 }
 
-/** Returns the section type of a keyword anywhere in `text`, as in "額滿後請排候補". */
-export function findKeywordType(text) {
-  return findType(text.slice(0, MAX_LABEL_LENGTH), KEYWORDS);
-}
-
+const WAITLISTED = `${createTermSource(HEADING_TERMS.waitlisted)}|(?<=[${OPENING_BRACKETS}])wl`;
+const ABSENT = `${createTermSource(HEADING_TERMS.absent)}|取消|(?<=[${OPENING_BRACKETS}]|- )(?:out|cancell?ed)`;
+const FORMER_STATUS = '\\b(?:was|from|off) [a-z ]{1,24}|原.{2,3}';
 const REMARK_STATUS_PATTERN = new RegExp(
-  `(?<=[^ ] ?)(?:(${createTermSource(HEADING_TERMS.waitlisted)}|(?<=[${OPENING_BRACKETS}])wl)|` +
-    `${createTermSource(HEADING_TERMS.absent)}|取消|(?<=[${OPENING_BRACKETS}]|- )(?:out|cancell?ed))` +
-    `[ \\d.!${CLOSING_BRACKETS}]*$`,
+  `(?!^)(?:(${WAITLISTED})|${ABSENT})(?<!${FORMER_STATUS})[ \\d.!${CLOSING_BRACKETS}]*$`,
   'i',
 );
 

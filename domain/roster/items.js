@@ -1,36 +1,35 @@
 /**
  * Turns pasted text into items, each classified without regard to its section. An item is
- * `{ type, lineNumber, followsBlank, entries, heading, number, status }`, and its type is:
- * - `slot`: text after a list marker, with no entries when the slot is empty;
- * - `heading`: `heading` is `{ type, isExact }`, and `entries` are the names on its line;
- * - `text`: any other line. `heading` is set when it may be a heading with extra words.
+ * `{ type, text, lineNumber, followsBlank, entries, hasNames, heading, number, status }`, where
+ * `heading` is `{ type, isExact }` or null. Its type is:
+ * - `slot`: the text after a list marker, with no entries when the slot is empty;
+ * - `heading`: a line that starts with a heading, with the entries that follow on that line;
+ * - `text`: any other line, with `heading` set when it holds a keyword among other words.
  */
-import { getReplyStatus, matchChatMessage } from './chatMessages.js';
-import { isNameList, parseEntries } from './entries.js';
-import { findKeywordType, matchHeading } from './headings.js';
-import { expandSymbolNumbers, matchMarker, splitNumberedItems } from './markers.js';
+import { normalizeCharacters } from './characters.js';
+import { isNameList, MAX_ENTRY_COUNT, parseEntries } from './entries.js';
+import { findKeywordType, hasTimeRange, matchHeading } from './headings.js';
 import { ALPHANUMERIC_PATTERN } from './patterns.js';
+import { readSegments } from './segments.js';
 
-const INVISIBLE_PATTERN = /[\p{Cf}\ufe00-\ufe0f\u034f\ufffc]/gu;
-const SPACE_PATTERN = /[^\S\t\n]{2,}|[^\S\t\n ]|[\0-\x08\x0e-\x1f\x7f-\x9f\u2800\u3164]/g;
-/** Full-width digits and punctuation. The full stop is left out, since names use it. */
-const FULL_WIDTH_PATTERN = /[！-－／-＠［-｀｛-～]/g;
-const FULL_WIDTH_OFFSET = 0xfee0;
 const DETAIL_EMOJI_PATTERN = /^[📍📅📆🗓💰💵💲⏰⏱⌚🕐-🕧⚠📢📣🔗🏟🏠🏢📞☎※]/u;
 const STRIKETHROUGH_PATTERN = /^~[^~ ][^~]*~$/;
+const EMPTY_SLOT_PATTERN = /^[\s_.…?\-–—()[\]]*$/;
+const LEADING_COUNT_PATTERN = /^\d{1,3} (?=[a-z])/i;
 
-/** Removes invisible characters, and unifies spaces, widths and number symbols. */
-export function normalizeCharacters(text) {
-  const narrowText = text
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(FULL_WIDTH_PATTERN, (character) =>
-      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
-    );
-  return expandSymbolNumbers(narrowText).replace(SPACE_PATTERN, ' ');
-}
-
-function createItem(type, entries, heading = null, marker = null) {
-  return { type, entries, heading, number: marker?.number ?? null, status: marker?.status ?? null };
+function createItem(type, text, entries, heading) {
+  const hasNames = isNameList(entries);
+  return {
+    type,
+    text,
+    lineNumber: 0,
+    followsBlank: false,
+    entries,
+    hasNames,
+    heading,
+    number: null,
+    status: null,
+  };
 }
 
 function readHeading(text) {
@@ -39,86 +38,96 @@ function readHeading(text) {
     return null;
   }
   const { type, rest, isDelimited } = match;
-  if (!ALPHANUMERIC_PATTERN.test(rest) || matchHeading(rest)?.rest === '') {
-    return createItem('heading', [], { type, isExact: true });
+  const restMatch = ALPHANUMERIC_PATTERN.test(rest) ? matchHeading(rest) : { type, rest: '' };
+  if (restMatch?.rest === '') {
+    return createItem('heading', text, [], {
+      type: type === 'group' ? restMatch.type : type,
+      isExact: true,
+    });
   }
   const entries = parseEntries(rest);
-  const hasNames = isNameList(entries) && (entries.length > 1 || (isDelimited && type !== 'group'));
-  if (hasNames) {
-    return createItem('heading', entries, { type, isExact: true });
+  // One name after a time slot is more often a venue than a player.
+  if (isNameList(entries) && (entries.length > 1 || (isDelimited && type !== 'group'))) {
+    return createItem('heading', text, entries, { type, isExact: true });
   }
-  return isDelimited ? createItem('heading', [], { type, isExact: false }) : null;
+  return isDelimited ? createItem('heading', text, [], { type, isExact: false }) : null;
 }
 
-function readUnmarkedText(text) {
-  const headingItem = readHeading(text);
-  if (headingItem) {
-    return headingItem;
-  }
-  const entries = DETAIL_EMOJI_PATTERN.test(text) ? [] : parseEntries(text);
-  const type = findKeywordType(text);
-  return createItem('text', entries, type ? { type, isExact: text.endsWith(':') } : null);
+/** Reads a heading that starts with a count: "12 attending". */
+function readCountHeading(text) {
+  const match =
+    LEADING_COUNT_PATTERN.test(text) && matchHeading(text.replace(LEADING_COUNT_PATTERN, ''));
+  return match?.rest === ''
+    ? createItem('heading', text, [], { type: match.type, isExact: false })
+    : null;
 }
 
-function readSlot(marker) {
-  const { content, number } = marker;
+function readText(text) {
+  const item = createItem(
+    'text',
+    text,
+    DETAIL_EMOJI_PATTERN.test(text) ? [] : parseEntries(text),
+    null,
+  );
+  const keywordType = (!item.hasNames || item.entries[0].status) && findKeywordType(text);
+  const type = keywordType || (hasTimeRange(text) && 'group');
+  item.heading = type ? { type, isExact: false } : null;
+  return item;
+}
+
+function readSlot({ content, number, status }) {
   const headingItem = number === null || content.includes(':') ? readHeading(content) : null;
-  if (headingItem && headingItem.heading.type !== 'group') {
+  const type = headingItem?.heading.type;
+  // In a slot, "Friday" and "Host" stand for a player.
+  if (type && type !== 'group' && (type !== 'organizers' || content.includes(':'))) {
     return headingItem;
   }
-  const status = STRIKETHROUGH_PATTERN.test(content) ? 'absent' : marker.status;
-  const entries = /^[\s_.…?\-–—()[\]]*$/.test(content) ? [] : parseEntries(content);
-  return createItem('slot', entries, null, { number, status });
+  const item = createItem(
+    'slot',
+    content,
+    EMPTY_SLOT_PATTERN.test(content) ? [] : parseEntries(content),
+    null,
+  );
+  item.number = number;
+  item.status = STRIKETHROUGH_PATTERN.test(content) ? 'absent' : status;
+  return item;
 }
 
-/** Splits `lines` into `{ text, marker, lineNumber, followsBlank, reply }` segments. */
-function readSegments(lines) {
-  const segments = [];
-  let followsBlank = true;
-  lines.forEach((rawLine, index) => {
-    const line = rawLine.trim();
-    if (!ALPHANUMERIC_PATTERN.test(line)) {
-      followsBlank = true;
-      return;
-    }
-    const chatMessage = matchChatMessage(line);
-    const replyStatus = chatMessage && getReplyStatus(chatMessage.message);
-    const texts = splitNumberedItems(chatMessage?.message ?? line);
-    for (const text of texts.length > 0 ? texts : ['']) {
-      const marker = replyStatus
-        ? { number: null, status: replyStatus, content: chatMessage.sender, isCertain: true }
-        : matchMarker(text);
-      segments.push({
-        text,
-        marker,
-        lineNumber: index + 1,
-        followsBlank: followsBlank || !!chatMessage,
-      });
-      followsBlank = false;
-    }
-  });
-  return segments;
-}
-
-/** A number without punctuation is a marker when it has a status prefix or is in a sequence. */
-function hasMarker(segments, index) {
+/** An uncertain marker counts when it is in a sequence, or opens a further list before a name. */
+function hasMarker(segments, index, lastNumber) {
   const { marker, text } = segments[index];
   if (!marker || marker.isCertain) {
     return marker !== null;
   }
-  return marker.status
-    ? isNameList(parseEntries(marker.content)) && matchHeading(text)?.rest !== ''
-    : segments[index - 1]?.marker?.number === marker.number - 1 ||
-        segments[index + 1]?.marker?.number === marker.number + 1;
+  const { number, status, content } = marker;
+  const isInSequence =
+    segments[index - 1]?.marker?.number === number - 1 ||
+    segments[index + 1]?.marker?.number === number + 1;
+  if (isInSequence && !status) {
+    return true;
+  }
+  const isExpected =
+    status ||
+    (lastNumber > 0 && (number === 1 || number === lastNumber + 1) && !/^[a-z]/.test(content));
+  return isExpected && isNameList(parseEntries(content)) && matchHeading(text)?.rest !== '';
 }
 
+/** Returns `{ items, isTruncated }`. Reading stops at MAX_ENTRY_COUNT entries. */
 export function readItems(text) {
-  const segments = readSegments(normalizeCharacters(text).split('\n'));
-  return segments.map(({ text: segmentText, marker, lineNumber, followsBlank }, index) => {
-    const item = hasMarker(segments, index) ? readSlot(marker) : readUnmarkedText(segmentText);
-    item.text = segmentText;
-    item.lineNumber = lineNumber;
-    item.followsBlank = followsBlank;
-    return item;
-  });
+  const segments = readSegments(normalizeCharacters(text).split('\n'), MAX_ENTRY_COUNT);
+  const items = [];
+  let entryCount = 0;
+  let lastNumber = 0;
+  for (let index = 0; index < segments.length && entryCount < MAX_ENTRY_COUNT; index += 1) {
+    const segment = segments[index];
+    const item = hasMarker(segments, index, lastNumber)
+      ? readSlot(segment.marker)
+      : (readHeading(segment.text) ?? readCountHeading(segment.text) ?? readText(segment.text));
+    item.lineNumber = segment.lineNumber;
+    item.followsBlank = segment.followsBlank;
+    items.push(item);
+    lastNumber = item.number ?? lastNumber;
+    entryCount += item.entries.length || 1;
+  }
+  return { items, isTruncated: entryCount >= MAX_ENTRY_COUNT };
 }

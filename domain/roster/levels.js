@@ -12,7 +12,7 @@ const LEVEL = `(?:${PREFIX})(${VALUE})(?!\\d) ?[級级]?|(?<![\\d.])(${VALUE}|�
 /** A value on a scale other than the app's: "DUPR 4.0", or a decimal after the name. */
 const FOREIGN_LEVEL = `\\b(?:dupr|ntrp|utr):? ?${NUMBER}|(?<= )\\d\\.\\d{1,2}(?= |$)`;
 
-export const LEVEL_PATTERN = new RegExp(`${LEVEL}|${FOREIGN_LEVEL}`, 'gi');
+const LEVEL_PATTERN = new RegExp(`${LEVEL}|(${FOREIGN_LEVEL})`, 'i');
 const LEVEL_CELL_PATTERN = new RegExp(
   `^(?:${LEVEL}|(\\d{1,3}(?:[.,]0+)?)(?: ?/ ?${MAX_RATING})?)(?: ?[-–:(] ?[^\\d ].*)?$`,
   'i',
@@ -31,4 +31,17 @@ export function parseLevel(text) {
   return Number.isInteger(rating) && rating >= MIN_RATING && rating <= MAX_RATING
     ? { rating, invalidLevel: null }
     : { rating: null, invalidLevel: text };
+}
+
+/** Returns the first level in `text`, and the text with a space in its position. */
+export function extractLevel(text) {
+  const match = /[\d級级]/.test(text) && LEVEL_PATTERN.exec(text);
+  if (!match) {
+    return { level: NO_LEVEL, remainder: text };
+  }
+  const levelText = match[0].trim();
+  return {
+    level: match[3] ? { rating: null, invalidLevel: levelText } : parseLevel(levelText),
+    remainder: text.replace(LEVEL_PATTERN, ' '),
+  };
 }

@@ -38,16 +38,18 @@ const PREFIXES = [
 ].join('|');
 const NUMBER_PATTERN = new RegExp(
   `^(?:[^\\w${HAN}+$£€\\u00c0-\\u1fff]{0,4})(?:(?:${PREFIXES}) ?#?)?(\\d{1,6})(?!\\d)` +
-    '(?:( ?[.．。、,:)\\]】>/\\-–—]{1,2}(?!\\d)|\\t|$)|[.．、)]|(?![:/~\\-]\\d))',
+    '(?:( ?[.．。、,:)\\]】>/\\-–—]{1,2}(?!\\d)|\\t|$)|[.．、)]|(?![:/~\\-]\\d| ?[位人名級點月元面]))',
   'i',
 );
 const PREFIX_STATUSES = ['waitlisted', 'absent', 'confirmed'];
+const LETTER_MARKER_PATTERN = /^[a-z]\. /;
 const BULLET_PATTERN =
   /^(?:[-–—*+>](?= |$)|[-–•·・‧∙◦‣⁃▪▫■□●○◎◆◇►▶▸➤→☐☑]|\*(?![^*]*\*)|\(?[a-z]\)|\(?[一二三四五六七八九十]{1,3}[、.．)]) ?(?:\[[ x]?\])?/i;
 
 /**
  * Returns `{ number, status, content, isCertain }`, or null when `text` has no marker. A bullet has
- * `number` null. A number without punctuation, as in "3 courts", is not certain to be a marker.
+ * `number` null. A number without punctuation, as in "3 courts", is not certain to be a marker,
+ * and neither is a letter, which may be an initial.
  */
 export function matchMarker(text) {
   const match = NUMBER_PATTERN.exec(text);
@@ -56,6 +58,10 @@ export function matchMarker(text) {
     const content = text.slice(match[0].length).trim();
     return { number: Number(match[4]), status, content, isCertain: match[5] !== undefined };
   }
+  if (LETTER_MARKER_PATTERN.test(text)) {
+    const number = text.charCodeAt(0) - 'a'.charCodeAt(0) + 1;
+    return { number, status: null, content: text.slice(2).trim(), isCertain: false };
+  }
   const bullet = BULLET_PATTERN.exec(text)?.[0];
   return bullet
     ? { number: null, status: null, content: text.slice(bullet.length).trim(), isCertain: true }
@@ -63,12 +69,15 @@ export function matchMarker(text) {
 }
 
 const INLINE_NUMBER_PATTERN = new RegExp(
-  `(?:[候備]補?|備取)?(?<![\\d+(./-]|\\b(?:l|lv|level|court) ?|\\+ )(\\d{1,6})(?:[.．、]|\\)(?= ?[^\\s\\d]))(?!\\d)`,
+  `(?=[\\d候備])(?:[候備]補?|備取)?(?<![\\d+(./-]|\\b(?:l|lv|level|court) ?|\\+ )(\\d{1,6})(?:[.．、]|\\)(?= ?[^\\s\\d]))(?!\\d)`,
   'gi',
 );
 
-/** Splits "1. Amy 2. Bob" before each number that continues the sequence. */
-export function splitNumberedItems(text) {
+/** Splits "1. Amy 2. Bob" before each number that continues the sequence, `maxCount` at most. */
+export function splitNumberedItems(text, maxCount) {
+  if (!/\D\d+[.．、)]/.test(text)) {
+    return [text];
+  }
   const matches = [...text.matchAll(INLINE_NUMBER_PATTERN)];
   const startIndexes = [];
   let previousNumber = Infinity;
@@ -85,7 +94,8 @@ export function splitNumberedItems(text) {
       previousNumber = number;
     }
   });
-  return [0, ...startIndexes]
+  return [0, ...startIndexes.slice(0, maxCount)]
     .map((startIndex, index) => text.slice(startIndex, startIndexes[index]).trim())
-    .filter((item) => item !== '');
+    .filter((item) => item !== '')
+    .slice(0, maxCount);
 }

@@ -10,18 +10,37 @@ import {
   TIME,
   TIME_RANGE,
 } from './patterns.js';
-import { NOTICE_TERMS, PLACEHOLDER_TERMS, TOPIC_TERMS, WEAK_TOPIC_TERMS } from './vocabulary.js';
+import {
+  HEADING_TERMS,
+  NOTICE_TERMS,
+  PLACEHOLDER_TERMS,
+  TOPIC_TERMS,
+  WEAK_TOPIC_TERMS,
+} from './vocabulary.js';
 
 const NOTICE_PATTERN = createTermPattern(NOTICE_TERMS);
-const TOPIC_PATTERN = createTermPattern(TOPIC_TERMS);
+const TOPIC_PATTERN = createTermPattern([TOPIC_TERMS, ...Object.values(HEADING_TERMS)].join(', '));
 const WEAK_TOPIC_PATTERN = new RegExp(`${createTermSource(WEAK_TOPIC_TERMS)}|\\d+`, 'gi');
+const LABEL_PATTERN = new RegExp(`^${createTermSource(WEAK_TOPIC_TERMS)}$`, 'i');
 const PLACEHOLDER_PATTERN = new RegExp(`^${createTermSource(PLACEHOLDER_TERMS)}$`, 'i');
-const DETAIL_PATTERN = new RegExp([TIME, TIME_RANGE, DATE, FEE, LINK].join('|'), 'i');
+const DETAIL_PATTERN = new RegExp(
+  `(?:\\bat |@ ?)?(?:${[TIME_RANGE, TIME, DATE, FEE, LINK].join('|')})`,
+  'i',
+);
 const PROSE_PATTERN = new RegExp(`[${HAN}]{8}|(?: [a-z]{3,20}){4}|^.{80}`);
 
-/** True when `text` holds a date, a time, a fee or a link. */
+/** Returns the index of the first date, time, fee or link in `text`, or -1. */
+export function findEventDetail(text) {
+  return /[\d/點]|www/.test(text) ? text.search(DETAIL_PATTERN) : -1;
+}
+
 export function hasEventDetail(text) {
-  return /[\d./點]/.test(text) && DETAIL_PATTERN.test(text);
+  return findEventDetail(text) >= 0;
+}
+
+/** True for a word such as "Price", which is a name unless a value follows it. */
+export function isDetailLabel(text) {
+  return LABEL_PATTERN.test(text);
 }
 
 /**

@@ -1,4 +1,5 @@
 /** Reads the rows of a CSV file, or of cells pasted from a spreadsheet. */
+import { sumBy } from '../../utils/collections.js';
 import { unescapeFormula } from '../../utils/csv.js';
 
 import { isNameCell } from './columns.js';
@@ -7,81 +8,96 @@ import { classifyText, hasEventDetail } from './notices.js';
 import { LETTER_PATTERN } from './patterns.js';
 import { createPlayer } from './players.js';
 
-const TOTAL_PATTERN =
-  /^(?:(?:(?:grand |sub ?)?totals?|count|average|sum(?= *[:\d]))(?![a-z])(?: (?:players|paid|fees))?|合計|總計|小計|總?人數|平均|共 ?\d)[^a-z]*(?:players|people)?$/i;
+const TOTAL_WORDS =
+  '(?:grand |sub ?)?totals?(?: players| paid| fees)?|count|average|sum(?= ?[:\\d])|合計|總計|小計|總?人數|平均|共 ?\\d';
+const TOTAL_PATTERN = new RegExp(`^(?:${TOTAL_WORDS})[^a-z]{0,20}(?:players|people)?$`, 'i');
+/** A row that holds only its number, or a rule between rows. */
+const EMPTY_SLOT_PATTERN = /^(?:\d{0,4}\.?|[=_*`:-]*)$/;
+/** Shorter text is not checked for being a remark, which keeps long columns of names fast. */
+const MIN_REMARK_LENGTH = 6;
+const MAX_REMARK_LENGTH = 100;
 
-function cleanCell(cell = '') {
+function cleanCell(cell) {
   return cell.replace(/\p{Cc}+/gu, ' ').trim();
 }
 
 function readName(cells, { nameIndexes, nameSeparator }) {
   return nameIndexes
-    .map((index) => unescapeFormula(cleanCell(cells[index])))
+    .map((index) => unescapeFormula(cells[index] ?? ''))
     .filter(Boolean)
     .join(nameSeparator);
 }
 
-function countLines(cells) {
-  return cells.join('').split('\n').length;
+function countLineBreaks(cell) {
+  return cell.includes('\n') ? cell.split('\n').length - 1 : 0;
 }
 
-/** True for a total, a repeated header, or a remark that is alone in its row. */
-function isSummaryRow(name, filledCells, headerName) {
+/** True for a total, or for a remark that is alone in its row. */
+function isSummaryRow(name, filledCells) {
   if (
-    name === headerName ||
     !LETTER_PATTERN.test(name) ||
-    TOTAL_PATTERN.test(filledCells[0].trim()) ||
-    TOTAL_PATTERN.test(name)
+    TOTAL_PATTERN.test(name) ||
+    TOTAL_PATTERN.test(filledCells[0])
   ) {
     return true;
   }
-  const start = name.slice(0, 100);
+  if (filledCells.length > 1 || name.length < MIN_REMARK_LENGTH) {
+    return false;
+  }
+  const [words] = name.slice(0, MAX_REMARK_LENGTH).split(/(?!^)[(（]/);
+  return hasEventDetail(words) || classifyText(words) === 'notice';
+}
+
+/** A row that the app wrote is a player whatever its name, "Total" included. */
+function isExportedRow(cells, header, level) {
   return (
-    filledCells.length === 1 &&
-    !start.includes('(') &&
-    (hasEventDetail(start) || classifyText(start) === 'notice')
+    cells.length === header.length &&
+    (level.rating !== null ||
+      (level === NO_LEVEL && !TOTAL_PATTERN.test(cells[0])) ||
+      Boolean(cells[2]))
   );
 }
 
+/** `columns` is null when every cell is a name. */
 export function parseTable({ rows, headerIndex, columns }) {
-  const header = rows[headerIndex];
+  const header = rows[headerIndex]?.map(cleanCell);
   const headerName = header && readName(header, columns);
-  // In the app's own export every row is a player, even one named "Total".
-  const isExport = header?.[0] === 'name' && header[1] === 'rating';
   const players = [];
   const skippedLines = [];
-  let lineNumber = 1;
 
-  function readPlayers(cells, filledCells) {
-    const names = columns ? [readName(cells, columns)] : filledCells.map(cleanCell);
-    const isTitle =
-      !header && players.length === 0 && filledCells.length === 1 && !isNameCell(names[0]);
-    if (
-      names[0] === '' ||
-      isTitle ||
-      (!isExport && isSummaryRow(names[0], filledCells, headerName))
-    ) {
-      return [];
+  function isPlayerRow(name, level, cells, filledCells) {
+    if (name === '') {
+      return false;
     }
-    const level = columns ? parseLevel(cleanCell(cells[columns.ratingIndex])) : NO_LEVEL;
-    return names.map((name) => createPlayer(name, 'confirmed', level));
+    if (columns?.isExport && isExportedRow(cells, header, level)) {
+      return name !== header[0] || cells[1] !== header[1];
+    }
+    const isTitle =
+      !header && players.length === 0 && filledCells.length === 1 && !isNameCell(name);
+    return !isTitle && name !== headerName && !isSummaryRow(name, filledCells);
   }
 
-  rows.forEach((cells, rowIndex) => {
-    const filledCells = cells.filter((cell) => cell.trim() !== '');
-    const rowPlayers =
-      rowIndex > headerIndex && filledCells.length > 0 ? readPlayers(cells, filledCells) : [];
-    rowPlayers.forEach((player) => players.push(player));
-    const isEmptySlot = filledCells.length < 2 && /^[\d\s.=_*-]*$/.test(filledCells.join(''));
-    if (rowPlayers.length === 0 && !isEmptySlot) {
-      const text = filledCells.map(cleanCell).join(', ');
-      const suggestedName =
-        (columns && readName(cells, columns)) ||
-        cleanCell(filledCells.find((cell) => LETTER_PATTERN.test(cell))) ||
-        text;
+  function readRow(cells, rowIndex, lineNumber) {
+    const filledCells = cells.filter(Boolean);
+    const name = columns ? readName(cells, columns) : (filledCells[0] ?? '');
+    const level = parseLevel(cells[columns?.ratingIndex] ?? '');
+    if (rowIndex > headerIndex && isPlayerRow(name, level, cells, filledCells)) {
+      for (const playerName of columns ? [name] : filledCells) {
+        players.push(createPlayer(playerName, 'confirmed', level));
+      }
+    } else if (!EMPTY_SLOT_PATTERN.test(filledCells.join(''))) {
+      const text = filledCells.join(', ');
+      const suggestedName = name || filledCells.find((cell) => LETTER_PATTERN.test(cell)) || text;
       skippedLines.push({ lineNumber, text, suggestedName });
     }
-    lineNumber += countLines(cells);
+  }
+
+  let lineNumber = 1;
+  rows.forEach((cells, rowIndex) => {
+    if (cells.length > 1 || cells[0] !== '') {
+      readRow(cells.map(cleanCell), rowIndex, lineNumber);
+    }
+    lineNumber += 1 + sumBy(cells, countLineBreaks);
   });
   return { players, skippedLines };
 }

@@ -1,4 +1,5 @@
 /** Regular expression sources that several rules share. Every repetition of digits is bounded. */
+import { groupBy } from '../../utils/collections.js';
 
 export const HAN = '\\u3400-\\u9fff';
 export const LATIN = 'A-Za-z\\u00c0-\\u024f\\u0300-\\u036f\\u1e00-\\u1eff';
@@ -23,17 +24,34 @@ export const FEE =
   '\\b\\d{1,5}(?:[.,]\\d\\d)? ?(?:[元塊€$]|(?:pp|each|quid|dollars|euros?)\\b)';
 export const LINK = 'https?:|www\\.|\\w\\.(?:com|org|net|tw|gl|ly|ee)/';
 
+const HAN_PATTERN = new RegExp(`[${HAN}]`);
+
+/** Guards alternatives by their first letter, so that an interpreter tries only a few of them. */
+function joinByInitial(sources) {
+  const sourcesByInitial = groupBy(sources, (source) => /^[a-z](?![?*+{])/.exec(source)?.[0]);
+  return [...sourcesByInitial]
+    .map(([initial, group]) =>
+      initial
+        ? `${initial}(?:${group.map((source) => source.slice(1)).join('|')})`
+        : group.join('|'),
+    )
+    .join('|');
+}
+
 /**
  * Returns a source that matches any of the comma-separated `terms`, which are sources themselves.
- * A Latin term matches whole words only; a Chinese term matches anywhere.
+ * An English term matches whole words only; a Chinese term matches anywhere.
  */
 export function createTermSource(terms) {
-  const sources = terms.trim().split(/\s*,\s+/);
-  const latinSources = sources.filter((source) => /[a-z]/i.test(source));
-  const otherSources = sources.filter((source) => !latinSources.includes(source));
-  const wordSource = `\\b(?<![${LATIN}])(?:${latinSources.join('|')})(?![-'’]?[${LATIN}])`;
-  const alternatives = latinSources.length > 0 ? [wordSource, ...otherSources] : otherSources;
-  return `(?:${alternatives.join('|')})`;
+  const sources = terms.trim().split(/,\s+/);
+  const englishSources = sources.filter((source) => !HAN_PATTERN.test(source));
+  const chineseSources = sources.filter((source) => HAN_PATTERN.test(source));
+  const alternatives = [
+    englishSources.length > 0 &&
+      `\\b(?<![${LATIN}])(?:${joinByInitial(englishSources)})(?![-'’]?[${LATIN}])`,
+    chineseSources.length > 0 && `(?=[\\d${HAN}])(?:${chineseSources.join('|')})`,
+  ];
+  return `(?:${alternatives.filter(Boolean).join('|')})`;
 }
 
 export function createTermPattern(terms, flags = 'i') {
