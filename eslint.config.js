@@ -37,6 +37,7 @@ export default defineConfig([
       curly: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/extensions': ['error', 'ignorePackages'],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: importZones },

@@ -1,4 +1,4 @@
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Maximum record counts. A refusal names the key, as in `{ code: 'limit', item: 'contacts' }`. */
 export const MAX_COUNTS = {

@@ -4,6 +4,7 @@
  */
 import { DEFAULT_RATING } from '../constants/limits.js';
 import { indexById, removeWhere } from '../utils/collections.js';
+
 import { getPlayerIds } from './selectors/matches.js';
 
 /** The name of a session, court or player whose record was lost. */

@@ -26,11 +26,11 @@ import {
 } from '../constants/options.js';
 import { countCodePoints } from '../utils/text.js';
 
-/** Single-line text: control characters become spaces, and the length counts code points. */
+/** Single-line text: control characters and lone surrogates become spaces, and the length counts code points. */
 function createTextSchema(maxLength) {
   return z
     .string()
-    .overwrite((text) => text.replace(/\p{Cc}+/gu, ' ').trim())
+    .overwrite((text) => text.replace(/[\p{Cc}\p{Cs}]+/gu, ' ').trim())
     .refine((text) => countCodePoints(text) <= maxLength, {
       error: 'tooLong',
       params: { max: maxLength },
@@ -86,7 +86,7 @@ export const sessionSchema = sessionFieldsSchema.extend({
   sourceSessionId: idSchema.nullable(),
   /** Columns of the court grid; null selects the default for the court count. */
   columnCount: z.int().min(1).max(MAX_COUNTS.courts).nullable(),
-  disabledGroupIds: z.array(idSchema),
+  disabledGroupIds: z.array(idSchema).max(MAX_COUNTS.groups),
 });
 
 export const courtFieldsSchema = z.object({ name: titleSchema });

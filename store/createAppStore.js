@@ -15,6 +15,7 @@ export function createAppStore({ storage, clock, createId }) {
   const store = createStore(createInitialState);
   const { getState, setState } = store;
   const repository = createRepository(storage, {
+    getNow: clock.getTime,
     onSaveFailedChange: (hasSaveFailed) => setState({ hasSaveFailed }),
   });
 
@@ -35,7 +36,7 @@ export function createAppStore({ storage, clock, createId }) {
   }
 
   async function launch() {
-    setState({ launchStatus: 'loading' });
+    setState(createInitialState());
     const { status, snapshot, unreadableKeys, backupKeyCount } = await repository.load();
     if (status !== 'ready') {
       setState({ launchStatus: status });

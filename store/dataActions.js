@@ -1,9 +1,10 @@
-import { createInitialState, toSnapshot } from './state.js';
 import { countRecords, mergeBackup, replaceWithBackup } from '../domain/backup/mergeBackup.js';
 import { parseBackup } from '../domain/backup/parseBackup.js';
 import { serializeBackup } from '../domain/backup/serializeBackup.js';
 import { yieldToEventLoop } from '../domain/backup/yieldToEventLoop.js';
 import { assertLegal } from '../domain/refusals.js';
+
+import { createInitialState, toSnapshot } from './state.js';
 
 /** Actions on all of the data: backup, restore and deletion. */
 export function createDataActions({ getState, setState, commit, repository, clock }) {

@@ -69,3 +69,11 @@ export function getOpeningChanges(state, data) {
   const undoHistories = new Map(state.undoHistories).set(sessionId, undoHistory);
   return { openSession: data, closedSessions, undoHistories };
 }
+
+export function selectRecordCounts(state) {
+  return {
+    sessions: selectSessionCount(state),
+    contacts: state.contacts.length,
+    groups: state.groups.length,
+  };
+}

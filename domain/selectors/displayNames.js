@@ -1,7 +1,11 @@
 import { groupBy } from '../../utils/collections.js';
+import { countCodePoints } from '../../utils/text.js';
+
+/** A longer note would crowd the name off a court tile. */
+const MAX_SUFFIX_LENGTH = 16;
 
 /**
- * Returns a Map from id to a name that tells namesakes apart: by note where the notes differ,
+ * Returns a Map from id to a name that tells namesakes apart: by a short note if unique,
  * otherwise by a number in list order. Each entry is `{ id, name, nameKey, note }`.
  */
 export function createDisplayNames(entries) {
@@ -12,8 +16,11 @@ export function createDisplayNames(entries) {
       if (namesakes.length === 1) {
         namesById.set(id, name);
       } else {
-        const hasUniqueNote = note && entriesByNote.get(note).length === 1;
-        namesById.set(id, `${name} (${hasUniqueNote ? note : index + 1})`);
+        const canUseNote =
+          note &&
+          countCodePoints(note) <= MAX_SUFFIX_LENGTH &&
+          entriesByNote.get(note).length === 1;
+        namesById.set(id, `${name} (${canUseNote ? note : index + 1})`);
       }
     });
   }

@@ -109,3 +109,10 @@ export function exchangeInLineup(lineup, firstId, secondId) {
   };
   return { teamA: lineup.teamA.map(exchangeId), teamB: lineup.teamB.map(exchangeId) };
 }
+
+/** The matches that are on a court in `nextData` and were not on that court in `previousData`. */
+export function findArrivingMatches(previousData, nextData) {
+  return selectOnCourtMatches(nextData).filter(
+    (match) => selectCourtMatch(previousData, match.courtId)?.id !== match.id,
+  );
+}

@@ -75,13 +75,18 @@ export function selectJoinedContactIds(data) {
   return indexJoinedContactIds(data.players);
 }
 
-/** The groups that `player` shares with another player of the session, switched off or not. */
+/** Those of `groups` that have two or more members in the session, switched off or not. */
+export function selectSessionGroups(data, groups) {
+  const joinedIds = selectJoinedContactIds(data);
+  return groups.filter((group) => group.memberIds.filter((id) => joinedIds.has(id)).length >= 2);
+}
+
 export function selectPlayerGroups(data, player, groups) {
-  const joinedContactIds = selectJoinedContactIds(data);
   const memberships = indexGroupsByContactId(groups).get(player.contactId) ?? [];
-  return memberships
-    .map((membership) => membership.group)
-    .filter((group) => group.memberIds.filter((id) => joinedContactIds.has(id)).length >= 2);
+  return selectSessionGroups(
+    data,
+    memberships.map((membership) => membership.group),
+  );
 }
 
 /** True when the player is in no match other than a provisional one. */

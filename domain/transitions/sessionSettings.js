@@ -39,7 +39,9 @@ export function setColumnCount(data, { columnCount }) {
 }
 
 export function disableGroup(data, { groupId }, context) {
-  const disabledGroupIds = [...new Set([...data.session.disabledGroupIds, groupId])];
+  const disabledGroupIds = context.groups
+    .map((group) => group.id)
+    .filter((id) => id === groupId || data.session.disabledGroupIds.includes(id));
   return rebuildQueue(updateSession(data, { disabledGroupIds }), context);
 }
 

@@ -1,0 +1,64 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { MAX_FONT_SCALE, MIN_COURT_TILE_WIDTH } from '../../../constants/layout.js';
+import { useTheme } from '../../../context/ThemeContext.jsx';
+import { selectColumnCount } from '../../../domain/selectors/sessions.js';
+import { useSession } from '../../../hooks/useAppStore.js';
+import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
+
+import CourtTile from './CourtTile.jsx';
+
+const GAP = 10;
+const PADDING = { horizontal: 16, vertical: 12 };
+const MAX_TILE_WIDTH = 380;
+const MIN_TILE_HEIGHT = 200;
+const MAX_ASPECT_RATIO = 1.42;
+
+function clamp(value, min, max) {
+  return Math.floor(Math.max(min, Math.min(max, value)));
+}
+
+/** Tiles share the viewport where they can, and keep their minimum size where they cannot. */
+function computeTileSize(viewport, columnCount, rowCount, fontScale) {
+  const minSizeScale = (1 + Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)) / 2;
+  const sharedWidth = (viewport.width - 2 * PADDING.horizontal + GAP) / columnCount - GAP;
+  const sharedHeight = (viewport.height - 2 * PADDING.vertical + GAP) / rowCount - GAP;
+  const width = clamp(sharedWidth, MIN_COURT_TILE_WIDTH * minSizeScale, MAX_TILE_WIDTH);
+  const height = clamp(sharedHeight, MIN_TILE_HEIGHT * minSizeScale, width * MAX_ASPECT_RATIO);
+  return { width, height };
+}
+
+/** The courts as they lie in the hall. The grid scrolls in both directions. */
+export default function CourtGrid() {
+  const { tw } = useTheme();
+  const windowSize = useWindowDimensions();
+  const [viewport, updateViewport] = useLayoutSize(windowSize);
+  const courtIds = useSession((data) => data.courts.map((court) => court.id));
+  const columnCount = useSession(selectColumnCount);
+  const rowCount = Math.ceil(courtIds.length / columnCount);
+  const tile = computeTileSize(viewport, columnCount, rowCount, windowSize.fontScale);
+  return (
+    <ScrollView onLayout={updateViewport} style={tw`flex-1`} alwaysBounceVertical={false}>
+      <ScrollView
+        horizontal
+        nestedScrollEnabled
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={[
+          tw`grow justify-center`,
+          { paddingHorizontal: PADDING.horizontal, paddingVertical: PADDING.vertical },
+        ]}
+      >
+        <View
+          style={[
+            tw`flex-row flex-wrap`,
+            { gap: GAP, width: columnCount * (tile.width + GAP) - GAP + 1 },
+          ]}
+        >
+          {courtIds.map((courtId) => (
+            <CourtTile key={courtId} courtId={courtId} width={tile.width} height={tile.height} />
+          ))}
+        </View>
+      </ScrollView>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,98 @@
+import { useOverlays } from '../../../context/AppContext.js';
+import { useTheme } from '../../../context/ThemeContext.jsx';
+import { useTranslation } from '../../../context/TranslationContext.jsx';
+import { formatLineup, joinLabel } from '../../../domain/text/formatters.js';
+import { useIsReadOnly } from '../../../hooks/useAppStore.js';
+import { useCourt } from '../../../hooks/useCourt.js';
+import { useSessionActions } from '../../../hooks/useSessionActions.js';
+import AppText from '../../AppText.jsx';
+import Badge from '../../Badge.jsx';
+import Card from '../../Card.jsx';
+import Touchable from '../../Touchable.jsx';
+import FinishSheet from '../matches/FinishSheet.jsx';
+
+import CourtDrawing from './CourtDrawing.jsx';
+import CourtMenuSheet from './CourtMenuSheet.jsx';
+import CourtPrompt from './CourtPrompt.jsx';
+import CourtTeams from './CourtTeams.jsx';
+import MatchTimer from './MatchTimer.jsx';
+
+const HEADER_HEIGHT = 44;
+const COURT_INSET = 7;
+const WIDTH_PER_FONT_POINT = 9;
+
+export default function CourtTile({ courtId, width, height }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { openSheet, replaceSheet } = useOverlays();
+  const { runAction } = useSessionActions();
+  const isReadOnly = useIsReadOnly();
+  const { court, match, sport, namesA, namesB } = useCourt(courtId);
+  const canStart = court.state === 'free' && !isReadOnly;
+
+  function openMenu() {
+    const askToEndMatch = () => replaceSheet(<FinishSheet matchId={match.id} isClosingCourt />);
+    openSheet(<CourtMenuSheet courtId={courtId} onCloseInPlay={askToEndMatch} />);
+  }
+
+  function runMainAction() {
+    if (match) {
+      openSheet(<FinishSheet matchId={match.id} />);
+    } else if (canStart) {
+      runAction('startNextMatch', { courtId });
+    } else {
+      openMenu();
+    }
+  }
+
+  const label = [
+    court.name,
+    t(`courts.${court.state}`),
+    match && formatLineup(t, namesA, namesB),
+    canStart && t('courts.startNext'),
+  ];
+  return (
+    <Card style={[{ width, height }, canStart && tw`border-accentBorder`]}>
+      <Touchable
+        label={t('common.optionsFor', { name: court.name })}
+        disabled={isReadOnly}
+        onPress={openMenu}
+        style={tw`flex-row items-center justify-between gap-1.5 px-3`}
+      >
+        <AppText
+          variant="strong"
+          color={court.state === 'unavailable' ? 'textMuted' : 'text'}
+          numberOfLines={1}
+          style={tw`flex-1`}
+        >
+          {court.name}
+        </AppText>
+        {match && <MatchTimer key={match.id} startedAt={match.startedAt} />}
+        {canStart && <Badge tone="accent" label={t('courts.free')} />}
+      </Touchable>
+      <Touchable
+        label={joinLabel(label)}
+        disabled={isReadOnly}
+        onPress={runMainAction}
+        style={tw`flex-1 px-1.5 pb-1.5`}
+      >
+        <CourtDrawing sport={sport} state={court.state}>
+          {match ? (
+            <CourtTeams
+              key={match.id}
+              namesA={namesA}
+              namesB={namesB}
+              size={{
+                width: width - 2 * COURT_INSET,
+                height: height - HEADER_HEIGHT - COURT_INSET,
+              }}
+              maxFontSize={width / WIDTH_PER_FONT_POINT}
+            />
+          ) : (
+            <CourtPrompt state={court.state} canStart={!isReadOnly} />
+          )}
+        </CourtDrawing>
+      </Touchable>
+    </Card>
+  );
+}
