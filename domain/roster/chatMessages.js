@@ -1,7 +1,7 @@
 /** Recognizes the timestamps and sender names that chat apps add to copied messages. */
 
-const STAMP =
-  '(?=[^\\]]{0,30}\\d[:.]\\d\\d)[\\d/.:, -]{0,22}(?:[上下]午|[早晚]上)?[\\d/.:, -]{3,22}(?:[ap]\\.?m\\.?)?[\\d/., -]{0,13}';
+/** A date and a time in either order, up to the closing bracket. */
+const STAMP = '(?=[^\\]]{0,30}\\d[:.]\\d\\d)[\\d/.:, apm上下午早晚-]{4,36}';
 
 /** Each pattern captures the sender. */
 const PREFIX_PATTERNS = [

@@ -128,14 +128,15 @@ function parseBareName(name) {
         guestCount: 0,
         status: null,
         hasDetail: false,
+        isBare,
       }
     : null;
 }
 
 /**
- * Returns `{ name, kind, level, guestCount, status, hasDetail }`. `kind` is the result of
+ * Returns `{ name, kind, level, guestCount, status, hasDetail, isBare }`. `kind` is the result of
  * `classifyText`, `status` comes from a remark such as "(waitlist)", and `hasDetail` is true when
- * a colon, a date, a time, a fee or a link stands outside brackets.
+ * a colon, a date, a time, a fee or a link stands outside brackets. `isBare` marks the fast path.
  */
 function parseEntry(fragment) {
   const { level, remainder: unratedText } = extractLevel(
@@ -149,7 +150,7 @@ function parseEntry(fragment) {
   const hasDetail =
     hasEventDetail(unbracketedText) || (level === NO_LEVEL && unbracketedText.includes(':'));
   const kind = hasDetail && isDetailLabel(name) ? 'notice' : classifyName(name, text);
-  return { name, kind, level, guestCount, status, hasDetail };
+  return { name, kind, level, guestCount, status, hasDetail, isBare: false };
 }
 
 function splitFragments(text) {

@@ -65,7 +65,10 @@ function isListText(text) {
   );
 }
 
-/** Returns `{ delimiter, headerIndex, columns, isDelimited }` if `rows[index]` can be the header. */
+/**
+ * Returns `{ delimiter, headerIndex, columns, isDelimited, isCertain }` when `rows[index]` can be
+ * the header. Pasted text is a table only when `isCertain` is true.
+ */
 function createHeaderCandidate({ delimiter, rows }, index) {
   const { cells, rowIndex } = rows[index];
   const columns = matchHeaderRow(cells);
@@ -85,10 +88,13 @@ function createHeaderCandidate({ delimiter, rows }, index) {
       );
   const isListHeading =
     !columns.isExport && isMostly(bodyRows, (row) => isListText(row[nameIndex] ?? ''));
-  const isDelimited = cells.length > 1 && !isMostly(bodyRows, (row) => row.length === 1);
+  const isDelimited = isDataRow(cells) && isMostly(bodyRows, (row) => row.length > 1);
+  const followsList = rows.slice(0, index).some((row) => isListText(row.cells[0]));
+  // In a message, a sentence such as "Add your name, thanks" can look like a header.
+  const isCertain = isDelimited && !followsList && (delimiter === '\t' || columns.score > 1);
   return isCellValue || isListHeading
     ? null
-    : { delimiter, headerIndex: rowIndex, columns, isDelimited };
+    : { delimiter, headerIndex: rowIndex, columns, isDelimited, isCertain };
 }
 
 function findHeader(samples) {
@@ -136,7 +142,7 @@ export function detectTable(rawText, isTableFile) {
   }));
   const header = findHeader(samples);
   const layout =
-    header && (header.isDelimited || isTableFile) ? header : inferLayout(samples, isTableFile);
+    header && (header.isCertain || isTableFile) ? header : inferLayout(samples, isTableFile);
   return (
     layout && {
       rows: readRows(text, layout.delimiter),

@@ -74,6 +74,13 @@ describe('parsePastedRoster', () => {
     expect(skippedLines.at(-1)).toMatchObject({ suggestedName: 'Bob' });
   });
 
+  it('lists the lines after the cost limit as skipped', () => {
+    const lines = Array.from({ length: 5000 }, (_, index) => `Amy (${'late '.repeat(20)}${index})`);
+    const { players, skippedLines } = parseText(lines.join('\n'));
+    expect(players.length).toBeLessThan(lines.length);
+    expect(skippedLines.at(-1).lineNumber).toBe(lines.length);
+  });
+
   it('accepts one line of exactly 1 MB', () => {
     expect(parsePastedRoster('a'.repeat(MAX_ROSTER_BYTES))).toHaveProperty('roster');
   });
