@@ -1,7 +1,7 @@
 import { MAX_COUNTS } from '../../constants/limits.js';
 import { MS_PER_MINUTE } from '../../constants/time.js';
+import { selectUnlockedPlayers } from '../../domain/rotation/waitingOrder.js';
 import { selectQueue } from '../../domain/selectors/matches.js';
-import { selectAvailablePlayers } from '../../domain/selectors/queue.js';
 import { createRange } from '../../utils/collections.js';
 import { formatDate } from '../../utils/dates.js';
 
@@ -72,7 +72,7 @@ function buildBusyClub(scene) {
   actions.cancelQueuedMatch({ matchId: selectQueue(getOpenSession(scene))[1].id });
   actions.generateMatches();
   actions.lockMatch({ matchId: selectQueue(getOpenSession(scene))[1].id });
-  const playerIds = selectAvailablePlayers(getOpenSession(scene)).map((player) => player.id);
+  const playerIds = selectUnlockedPlayers(getOpenSession(scene)).map((player) => player.id);
   actions.addManualMatch({ teamA: playerIds.slice(-4, -2), teamB: playerIds.slice(-2) });
 }
 

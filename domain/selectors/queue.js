@@ -7,13 +7,6 @@ export function selectMatchSize(data) {
   return 2 * TEAM_SIZES[data.session.defaultType];
 }
 
-/** Waiting players outside locked matches, longest wait first. */
-export function selectAvailablePlayers(data) {
-  const lockedMatches = selectQueue(data).filter((match) => match.isLocked);
-  const lockedPlayerIds = new Set(lockedMatches.flatMap(getPlayerIds));
-  return selectWaitingOrder(data).filter((player) => !lockedPlayerIds.has(player.id));
-}
-
 /**
  * True when no court is free and the provisional head of the queue holds everyone who waits. Its
  * teams almost always change at the next Finish, so they are neither shown nor locked.

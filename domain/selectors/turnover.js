@@ -1,9 +1,9 @@
 import { findById } from '../../utils/collections.js';
+import { selectUnlockedPlayers } from '../rotation/waitingOrder.js';
 import { previewTurnover } from '../transitions/matchEnd.js';
 import { setQueue } from '../transitions/queueRebuild.js';
 
 import { getPlayerIds, hasPlayer, selectOnCourtMatches, selectQueue } from './matches.js';
-import { selectAvailablePlayers } from './queue.js';
 
 /**
  * What "Finish and start next" would start, or null if no match can be made. `editedLineup`
@@ -19,7 +19,7 @@ export function selectTurnover(data, { matchId, nextStatuses, editedLineup }, co
   if (!head) {
     return null;
   }
-  const availablePlayers = selectAvailablePlayers(setQueue(finishedData, laterMatches));
+  const availablePlayers = selectUnlockedPlayers(setQueue(finishedData, laterMatches));
   const isEditValid =
     editedLineup && getPlayerIds(editedLineup).every((id) => findById(availablePlayers, id));
   const { teamA, teamB } = isEditValid ? editedLineup : head;

@@ -1,9 +1,10 @@
 import { MAX_COUNTS } from '../../constants/limits.js';
 import { updateById } from '../../utils/collections.js';
 import { assertLegal, checkLimit, createRefusal } from '../refusals.js';
+import { selectUnlockedPlayers } from '../rotation/waitingOrder.js';
 import { isValidLineup } from '../schemas.js';
 import { getPlayerIds, selectFreeCourts, selectQueue } from '../selectors/matches.js';
-import { selectAvailablePlayers, selectIsNextInLine, selectMatchSize } from '../selectors/queue.js';
+import { selectIsNextInLine, selectMatchSize } from '../selectors/queue.js';
 
 import {
   createQueuedMatch,
@@ -47,7 +48,7 @@ export function generateMatches(data, _input, context) {
 export function assertLineupAvailable(data, match) {
   const playerIds = getPlayerIds(match);
   assertLegal(isValidLineup(match), `lineup [${playerIds}] is not valid for type=${match.type}`);
-  const availableIds = new Set(selectAvailablePlayers(data).map((player) => player.id));
+  const availableIds = new Set(selectUnlockedPlayers(data).map((player) => player.id));
   const unavailableIds = playerIds.filter((playerId) => !availableIds.has(playerId));
   assertLegal(
     unavailableIds.length === 0,

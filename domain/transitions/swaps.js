@@ -1,7 +1,7 @@
 import { updateByIds } from '../../utils/collections.js';
 import { assertLegal } from '../refusals.js';
+import { selectUnlockedPlayers } from '../rotation/waitingOrder.js';
 import { exchangeInLineup, hasPlayer, selectActiveMatch } from '../selectors/matches.js';
-import { selectAvailablePlayers } from '../selectors/queue.js';
 
 import {
   getCourtEntryChanges,
@@ -39,7 +39,7 @@ export function replacePlayer(data, { matchId, playerId, substituteId }, context
   assertLegal(hasPlayer(match, playerId), `player ${playerId} is not in match ${matchId}`);
   assertLegal(
     !hasPlayer(match, substituteId) &&
-      selectAvailablePlayers(data).some((player) => player.id === substituteId),
+      selectUnlockedPlayers(data).some((player) => player.id === substituteId),
     `substitute ${substituteId} is not available for match ${matchId}`,
   );
 

@@ -28,16 +28,17 @@ export default function CourtTile({ courtId, width, height }) {
   const { runAction } = useSessionActions();
   const isReadOnly = useIsReadOnly();
   const { court, match, sport, namesA, namesB } = useCourt(courtId);
+  const matchId = match?.id;
   const canStart = court.state === 'free' && !isReadOnly;
 
   function openMenu() {
-    const askToEndMatch = () => replaceSheet(<FinishSheet matchId={match.id} isClosingCourt />);
+    const askToEndMatch = () => replaceSheet(<FinishSheet matchId={matchId} isClosingCourt />);
     openSheet(<CourtMenuSheet courtId={courtId} onCloseInPlay={askToEndMatch} />);
   }
 
   function runMainAction() {
-    if (match) {
-      openSheet(<FinishSheet matchId={match.id} />);
+    if (matchId) {
+      openSheet(<FinishSheet matchId={matchId} />);
     } else if (canStart) {
       runAction('startNextMatch', { courtId });
     } else {

@@ -4,7 +4,7 @@ import { MATCH_TYPES } from '../../../constants/options.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
 import { createSlots, isComplete, toLineup, toSlots } from '../../../domain/lineupSlots.js';
-import { selectAvailablePlayers } from '../../../domain/selectors/queue.js';
+import { selectUnlockedPlayers } from '../../../domain/rotation/waitingOrder.js';
 import { useSession } from '../../../hooks/useAppStore.js';
 import { useSessionActions } from '../../../hooks/useSessionActions.js';
 import BottomSheet from '../../BottomSheet.jsx';
@@ -17,7 +17,7 @@ export default function ManualMatchSheet({ initialLineup }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { runAndCloseSheets } = useSessionActions();
-  const players = useSession(selectAvailablePlayers);
+  const players = useSession(selectUnlockedPlayers);
   const defaultType = useSession((data) => data.session.defaultType);
   const [slots, setSlots] = useState(
     initialLineup ? toSlots(initialLineup) : createSlots(defaultType),
