@@ -105,7 +105,9 @@ export default function BottomSheet({
             {children}
           </ScrollView>
         )}
-        {footer && <View style={tw`gap-1 px-5 pt-3`}>{footer}</View>}
+        {footer && (
+          <View style={[tw`gap-1 px-5 pt-3`, hasList && tw`border-t border-border`]}>{footer}</View>
+        )}
       </Animated.View>
     </View>
   );

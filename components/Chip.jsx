@@ -20,7 +20,7 @@ export default function Chip({ label, role = 'radio', isSelected, dotColor, lead
     >
       <View
         style={[
-          tw`flex-row items-center justify-center gap-1.5 min-h-9.5 px-3.5 rounded-full border`,
+          tw`flex-row items-center justify-center gap-1.5 min-h-9.5 px-3 rounded-full border`,
           isSelected ? tw`bg-primary border-primary` : tw`bg-surface border-border`,
         ]}
       >

@@ -18,6 +18,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  /** A full-height sheet has its close button in the top right corner. */
+  besideCloseButton: { width: '100%', maxWidth: 520, paddingRight: 56, pointerEvents: 'box-none' },
 });
 
 /** Shows the banner at the top, and the toast under the thumb unless a sheet is there. */
@@ -31,7 +33,7 @@ export default function MessageHost() {
     <>
       <View style={[styles.layer, { top: insets.top + 6 }]}>
         {announcement && <AnnouncementBanner key={announcement.key} lines={announcement.lines} />}
-        {hasSheet && toastElement}
+        {hasSheet && toast && <View style={styles.besideCloseButton}>{toastElement}</View>}
       </View>
       <View style={[styles.layer, { bottom: Math.max(insets.bottom, 12) + TOAST_BOTTOM_OFFSET }]}>
         {!hasSheet && toastElement}

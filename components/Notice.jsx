@@ -38,7 +38,7 @@ export default function Notice({
           </AppText>
         </View>
       </View>
-      {children && <ButtonRow style={tw`max-w-full justify-end`}>{children}</ButtonRow>}
+      {children && <ButtonRow style={tw`max-w-full justify-end gap-y-1`}>{children}</ButtonRow>}
     </View>
   );
 }

@@ -201,7 +201,8 @@ export default {
   },
   lineup: {
     editNext: '調整下一組',
-    hint: '等最久的排最前面，點一下加入或移除。',
+    hint: '點一下加入，等最久的排最前面。',
+    fullHint: '先移除一位，就能改選別人。',
     teamA: 'A 隊',
     teamB: 'B 隊',
     emptySlot: '選一位球友',

@@ -25,6 +25,7 @@ const VARIANTS = {
     ),
   ),
   'tabletPortrait-light-en': { viewport: VIEWPORTS.tabletPortrait },
+  'phoneLandscape-light-en': { viewport: VIEWPORTS.phoneLandscape },
   'largeText-light-en': { viewport: VIEWPORTS.phone, hasLargeText: true },
 };
 

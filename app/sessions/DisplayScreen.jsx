@@ -62,7 +62,7 @@ export default function DisplayScreen({ navigation }) {
             fontSize={sizes.queueFontSize}
             style={isPanelRow && tw`flex-1`}
           />
-          <DisplayWaitingOrder fontSize={sizes.waitingFontSize} />
+          <DisplayWaitingOrder minFontSize={sizes.waitingFontSize} />
         </View>
       </View>
     </SafeAreaView>

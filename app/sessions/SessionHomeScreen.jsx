@@ -44,7 +44,9 @@ function getInitialSegment(data) {
 function SessionPanes() {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasTwoPanes = useWindowDimensions().width >= TWO_PANE_MIN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const hasTwoPanes = width >= TWO_PANE_MIN_WIDTH;
+  const isSideBySide = hasTwoPanes && width > height;
   const [chosenSegment, setChosenSegment] = useState(useSession(getInitialSegment));
   const hasPlayers = useSession((data) => data.players.length > 0);
   useKeepAwake(
@@ -56,14 +58,14 @@ function SessionPanes() {
   const segment = hasTwoPanes && chosenSegment === 'courts' ? defaultSideSegment : chosenSegment;
   const Pane = PANES[segment];
   return (
-    <View style={tw`flex-1 flex-row`}>
+    <View style={[tw`flex-1`, isSideBySide && tw`flex-row`]}>
       {hasTwoPanes && (
-        <View style={[tw`flex-1 border-r border-border`, { paddingBottom: insets.bottom }]}>
+        <View style={isSideBySide ? [tw`flex-1`, { paddingBottom: insets.bottom }] : tw`h-[56%]`}>
           <SessionNotices />
           <CourtGrid />
         </View>
       )}
-      <View style={hasTwoPanes ? tw`w-96` : tw`flex-1`}>
+      <View style={isSideBySide ? tw`w-96 -ml-3` : tw`flex-1`}>
         <SessionSegments
           segments={hasTwoPanes ? SIDE_SEGMENTS : ALL_SEGMENTS}
           value={segment}

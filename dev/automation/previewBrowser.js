@@ -14,6 +14,7 @@ const ACTION_TIMEOUT_MS = 20_000;
 export const VIEWPORTS = {
   smallPhone: { width: 320, height: 640 },
   phone: { width: 390, height: 844 },
+  phoneLandscape: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
   tabletPortrait: { width: 820, height: 1180 },
 };

@@ -1,9 +1,14 @@
-import { createBrowserServices } from './browserServices.js';
-import { loadFonts } from './fonts.js';
 import { createInMemoryStorage } from '../fakes/index.js';
 import { loadScenario } from '../scenarios/index.js';
 
-const PAGE_STYLE = 'input:focus, textarea:focus { outline: none; }';
+import { createBrowserServices } from './browserServices.js';
+import { loadFonts } from './fonts.js';
+
+/** Removes two things that a phone does not draw: focus outlines, and the teal thumb of a switch. */
+const PAGE_STYLE = `
+  input:focus, textarea:focus { outline: none; }
+  [role='switch'] [style*='rgb(0, 150, 136)'] { background-color: white !important; }
+`;
 
 function addPageStyle() {
   const styleElement = document.createElement('style');

@@ -26,11 +26,11 @@ export default function ContactPicker({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const allContacts = useAppStore((state) => state.contacts);
-  const contacts = searchByName(allContacts, query);
+  const foundContacts = searchByName(allContacts, query);
+  const addableContacts = foundContacts.filter(({ id }) => !joinedIds.has(id));
+  const contacts = [...addableContacts, ...foundContacts.filter(({ id }) => joinedIds.has(id))];
   const selectedIdSet = new Set(selectedIds);
-  const unselectedIds = contacts
-    .map(({ id }) => id)
-    .filter((id) => !joinedIds.has(id) && !selectedIdSet.has(id));
+  const unselectedIds = addableContacts.map(({ id }) => id).filter((id) => !selectedIdSet.has(id));
   const canClear = unselectedIds.length === 0 && selectedIds.length > 0;
 
   return (

@@ -12,7 +12,9 @@ const GAP = 10;
 const PADDING = { horizontal: 16, vertical: 12 };
 const MAX_TILE_WIDTH = 380;
 const MIN_TILE_HEIGHT = 200;
-const MAX_ASPECT_RATIO = 1.42;
+const MAX_ASPECT_RATIO = 1.9;
+/** Left free under the courts when they fit, so that a toast covers none of them. */
+const TOAST_CLEARANCE = 56;
 
 function clamp(value, min, max) {
   return Math.floor(Math.max(min, Math.min(max, value)));
@@ -22,7 +24,8 @@ function clamp(value, min, max) {
 function computeTileSize(viewport, columnCount, rowCount, fontScale) {
   const minSizeScale = (1 + Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)) / 2;
   const sharedWidth = (viewport.width - 2 * PADDING.horizontal + GAP) / columnCount - GAP;
-  const sharedHeight = (viewport.height - 2 * PADDING.vertical + GAP) / rowCount - GAP;
+  const sharedHeight =
+    (viewport.height - 2 * PADDING.vertical - TOAST_CLEARANCE + GAP) / rowCount - GAP;
   const width = clamp(sharedWidth, MIN_COURT_TILE_WIDTH * minSizeScale, MAX_TILE_WIDTH);
   const height = clamp(sharedHeight, MIN_TILE_HEIGHT * minSizeScale, width * MAX_ASPECT_RATIO);
   return { width, height };

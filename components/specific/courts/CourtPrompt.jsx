@@ -5,28 +5,47 @@ import { useTranslation } from '../../../context/TranslationContext.jsx';
 import AppText from '../../AppText.jsx';
 import Icon from '../../Icon.jsx';
 
-/** The middle of a court that has no match. `canStart` shows the play button on a free court. */
-export default function CourtPrompt({ state, canStart }) {
+const PROMPTS = {
+  start: {
+    icon: 'play',
+    iconColor: 'onPrimary',
+    disc: 'primary',
+    fill: 'accentSurface',
+    color: 'accent',
+    textKey: 'courts.startNext',
+  },
+  free: {
+    icon: 'checkmark',
+    iconColor: 'onAccentSoft',
+    disc: 'accentSoft',
+    fill: 'accentSurface',
+    color: 'accent',
+    textKey: 'courts.free',
+  },
+  unavailable: {
+    icon: 'ban',
+    iconColor: 'onNeutralSoft',
+    disc: 'neutralSoft',
+    fill: 'surfaceMuted',
+    color: 'textMuted',
+    textKey: 'courts.unavailable',
+  },
+};
+
+/** A disc on the net of a court that has no match, over a caption. `kind` is a key of PROMPTS. */
+export default function CourtPrompt({ kind }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const isFree = state === 'free';
+  const { icon, iconColor, disc, fill, color, textKey } = PROMPTS[kind];
   return (
-    <View style={tw`flex-1 items-center justify-center px-2`}>
-      <View
-        style={tw`items-center gap-2 max-w-full p-1.5 ${isFree ? 'bg-accentSurface' : 'bg-surfaceMuted'}`}
-      >
-        {!isFree && <Icon name="ban" size={32} color="textMuted" />}
-        {isFree && canStart && (
-          <View style={tw`w-15 h-15 pl-1 rounded-full items-center justify-center bg-primary`}>
-            <Icon name="play" size={28} color="onPrimary" />
-          </View>
-        )}
-        <AppText
-          variant={canStart ? 'label' : 'subheading'}
-          color={isFree ? 'accent' : 'textMuted'}
-          style={tw`text-center`}
-        >
-          {t(isFree && canStart ? 'courts.startNext' : `courts.${state}`)}
+    <View style={tw`flex-1 items-center px-1`}>
+      <View style={tw`flex-1`} />
+      <View style={tw`w-15 h-15 rounded-full items-center justify-center bg-${disc}`}>
+        <Icon name={icon} size={28} color={iconColor} />
+      </View>
+      <View style={tw`flex-1 max-w-full pt-1.5`}>
+        <AppText variant="label" color={color} style={tw`px-1 text-center bg-${fill}`}>
+          {t(textKey)}
         </AppText>
       </View>
     </View>

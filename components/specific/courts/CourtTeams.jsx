@@ -8,7 +8,7 @@ import AppText from '../../AppText.jsx';
 
 const MIN_FONT_SIZE = 18;
 const LINE_HEIGHT_RATIO = 1.3;
-const TEAM_HEIGHT_RATIO = 0.46;
+const TEAM_HEIGHT_RATIO = 0.43;
 const HORIZONTAL_PADDING = 16;
 
 /** A team on each side of the net, as large as `size` and `maxFontSize` allow. */

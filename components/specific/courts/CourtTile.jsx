@@ -19,6 +19,7 @@ import MatchTimer from './MatchTimer.jsx';
 
 const HEADER_HEIGHT = 44;
 const COURT_INSET = 7;
+const MAX_NAME_FONT_SIZE = 34;
 const WIDTH_PER_FONT_POINT = 9;
 
 export default function CourtTile({ courtId, width, height }) {
@@ -87,10 +88,10 @@ export default function CourtTile({ courtId, width, height }) {
                 width: width - 2 * COURT_INSET,
                 height: height - HEADER_HEIGHT - COURT_INSET,
               }}
-              maxFontSize={width / WIDTH_PER_FONT_POINT}
+              maxFontSize={Math.min(MAX_NAME_FONT_SIZE, width / WIDTH_PER_FONT_POINT)}
             />
           ) : (
-            <CourtPrompt state={court.state} canStart={!isReadOnly} />
+            <CourtPrompt kind={canStart ? 'start' : court.state} />
           )}
         </CourtDrawing>
       </Touchable>

@@ -5,7 +5,7 @@ import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
 import { selectWaitingOrder } from '../../../domain/rotation/waitingOrder.js';
 import { selectFreeCourts, selectQueue } from '../../../domain/selectors/matches.js';
-import { selectIsNextInLine } from '../../../domain/selectors/queue.js';
+import { selectIsNextInLine, selectMatchSize } from '../../../domain/selectors/queue.js';
 import { formatLineup, formatList, formatWait } from '../../../domain/text/formatters.js';
 import { usePlayerNames, useSession } from '../../../hooks/useAppStore.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -84,6 +84,9 @@ function EmptyQueueActions() {
   const { runAction } = useSessionActions();
   const hasPlayers = useSession((data) => data.players.length > 0);
   const canStartAll = useSession((data) => selectFreeCourts(data).length > 1);
+  const hasEnoughPlayers = useSession(
+    (data) => selectWaitingOrder(data).length >= selectMatchSize(data),
+  );
   if (!hasPlayers) {
     return (
       <Button
@@ -97,7 +100,7 @@ function EmptyQueueActions() {
     <ButtonRow>
       <Button
         icon="shuffle"
-        variant={canStartAll ? 'secondary' : 'primary'}
+        variant={canStartAll || !hasEnoughPlayers ? 'secondary' : 'primary'}
         label={t('queue.generate')}
         onPress={() => runAction('generateMatches')}
         style={tw`grow`}

@@ -43,7 +43,7 @@ export default function DisplayCourt({ courtId, cell }) {
               maxFontSize={MAX_NAME_FONT_SIZE}
             />
           ) : (
-            <CourtPrompt state={court.state} canStart={false} />
+            <CourtPrompt kind={court.state} />
           )}
         </CourtDrawing>
       </Card>

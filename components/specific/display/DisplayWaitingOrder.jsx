@@ -6,26 +6,24 @@ import { selectWaitingOrder } from '../../../domain/rotation/waitingOrder.js';
 import { usePlayerNames, useSession } from '../../../hooks/useAppStore.js';
 import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { usePageIndex } from '../../../hooks/usePageIndex.js';
+import { fitColumns } from '../../../utils/columnLayout.js';
 import AppText from '../../AppText.jsx';
 
 const ESTIMATED_SIZE = { width: 340, height: 200 };
-const COLUMN_WIDTH_PER_FONT_POINT = 7;
 
 /** Everyone who waits, longest wait first, down each column in turn. It pages when they do not fit. */
-export default function DisplayWaitingOrder({ fontSize }) {
+export default function DisplayWaitingOrder({ minFontSize }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const [size, updateSize] = useLayoutSize(ESTIMATED_SIZE);
   const names = usePlayerNames(
     useSession((data) => selectWaitingOrder(data).map((player) => player.id)),
   );
-  const lineHeight = Math.round(1.45 * fontSize);
-  const rowCount = Math.max(1, Math.floor(size.height / lineHeight));
-  const maxColumnCount = Math.max(
-    1,
-    Math.floor(size.width / (COLUMN_WIDTH_PER_FONT_POINT * fontSize)),
+  const { fontSize, lineHeight, rowCount, columnCount } = fitColumns(
+    names.length,
+    size,
+    minFontSize,
   );
-  const columnCount = Math.max(1, Math.min(maxColumnCount, Math.ceil(names.length / rowCount)));
   const pageSize = rowCount * columnCount;
   const firstIndex = usePageIndex(Math.ceil(names.length / pageSize)) * pageSize;
   const textProps = { numberOfLines: 1, allowFontScaling: false };
@@ -50,7 +48,10 @@ export default function DisplayWaitingOrder({ fontSize }) {
                 variant="label"
                 color="onHeaderMuted"
                 hasTabularDigits
-                style={tw`min-w-5 text-right`}
+                style={[
+                  tw`text-right`,
+                  { minWidth: 1.1 * fontSize, fontSize: 0.8 * fontSize, lineHeight },
+                ]}
                 {...textProps}
               >
                 {firstIndex + index + 1}

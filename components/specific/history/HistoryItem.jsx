@@ -47,8 +47,6 @@ export default function HistoryItem({ match }) {
     isCancelled && t('history.cancelled'),
     detail,
   ];
-  const getTeamColor = (side) =>
-    isCancelled || (match.winner ?? side) !== side ? 'textMuted' : 'text';
 
   return (
     <Card>
@@ -67,15 +65,10 @@ export default function HistoryItem({ match }) {
         <Versus
           namesA={namesA}
           namesB={namesB}
-          centerText={score}
-          colorA={getTeamColor('A')}
-          colorB={getTeamColor('B')}
+          score={score}
+          winner={match.winner}
+          isMuted={isCancelled}
         />
-        {match.winner && (
-          <View style={tw`flex-row ${match.winner === 'A' ? 'justify-start' : 'justify-end'}`}>
-            <Badge tone="accent" icon="trophy" label={t('result.won')} />
-          </View>
-        )}
       </Touchable>
     </Card>
   );

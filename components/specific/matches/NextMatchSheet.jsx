@@ -23,7 +23,7 @@ export default function NextMatchSheet({ turnover, onSave }) {
     <BottomSheet
       hasList
       title={t('lineup.editNext')}
-      subtitle={t('lineup.hint')}
+      subtitle={t(isComplete(slots) ? 'lineup.fullHint' : 'lineup.hint')}
       footer={
         <Button label={t('common.done')} isDisabled={!isComplete(slots)} onPress={saveLineup} />
       }

@@ -19,7 +19,7 @@ export default function TeamSlots({ title, slots, onClear }) {
   );
   return (
     <View style={tw`flex-1 gap-1.5`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
+      <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
         <AppText variant="overline" color="textMuted">
           {title}
         </AppText>

@@ -17,6 +17,7 @@ import Notice from '../../Notice.jsx';
 import Touchable from '../../Touchable.jsx';
 
 import NextMatchSheet from './NextMatchSheet.jsx';
+import Versus from './Versus.jsx';
 
 function formatEndTimeWarning(t, { remainingMs, typicalMs }) {
   return t(remainingMs > 0 ? 'finish.nearEnd' : 'finish.pastEnd', {
@@ -46,23 +47,19 @@ export default function TurnoverPreview({ turnover, endTimeWarning, onEdit, onWa
         label={joinLabel([t('finish.goesOnNext'), lineupText, backToBackText])}
         accessibilityHint={t('lineup.editNext')}
         onPress={() => openSheet(<NextMatchSheet turnover={turnover} onSave={onEdit} />)}
-        style={tw`flex-row items-center gap-2 px-3.5 py-2.5 rounded-2xl bg-surfaceMuted`}
+        style={tw`gap-0.5 px-3.5 py-2.5 rounded-2xl bg-surfaceMuted`}
       >
-        <View style={tw`flex-1 gap-0.5`}>
-          <AppText variant="overline" color="textMuted">
+        {/* One height whatever it shows, so that the controls above it stay under the thumb. */}
+        <View style={tw`flex-row items-center gap-2 min-h-5`}>
+          <AppText variant="overline" color="textMuted" style={tw`shrink`}>
             {t('finish.goesOnNext')}
           </AppText>
-          <AppText variant="name">{lineupText}</AppText>
-          {backToBackText && (
-            <View style={tw`flex-row items-center gap-1`}>
-              <Icon name="repeat" size={16} color="warning" />
-              <AppText variant="label" color="warning" style={tw`shrink`}>
-                {backToBackText}
-              </AppText>
-            </View>
-          )}
+          <AppText variant="small" color="warning" numberOfLines={1} style={tw`flex-1 text-right`}>
+            {backToBackText}
+          </AppText>
+          <Icon name="create-outline" size={18} color="textMuted" />
         </View>
-        <Icon name="create-outline" color="textMuted" />
+        <Versus namesA={namesA} namesB={namesB} markedNames={backToBackNames} />
       </Touchable>
       {endTimeWarning && <Notice icon="time" message={formatEndTimeWarning(t, endTimeWarning)} />}
       {turnover.canMixByWaiting && !endTimeWarning && (

@@ -70,7 +70,7 @@ export default function AddPlayersSheet() {
         )}
         <Button
           label={
-            tab === 'new' && playerCount < 2
+            playerCount === 0 || (tab === 'new' && playerCount === 1)
               ? t('common.add')
               : t('players.addCount', { count: playerCount })
           }

@@ -24,7 +24,7 @@ export default function PlayerRow({ playerId, isSelected, isSelecting, onToggle 
   const { openSheet } = useOverlays();
   const { runAction } = useSessionActions();
   const isReadOnly = useIsReadOnly();
-  const { player, name, detail, statusText, tags, groups } = usePlayer(playerId);
+  const { player, name, rating, detail, statusText, tags, groups } = usePlayer(playerId);
   const canCheckIn = player.status === 'absent' && !isReadOnly;
   const badgeTexts = [...tags.map((tag) => tag.text), ...groups.map((group) => group.name)];
 
@@ -61,7 +61,7 @@ export default function PlayerRow({ playerId, isSelected, isSelecting, onToggle 
             ))}
           </View>
           <AppText variant="caption" color="textMuted">
-            {joinDetails([canCheckIn && statusText, detail])}
+            {canCheckIn ? joinDetails([statusText, t('common.rating', { rating })]) : detail}
           </AppText>
         </View>
         {!canCheckIn && <PlayerStatus player={player} />}

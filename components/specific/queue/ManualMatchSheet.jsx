@@ -36,7 +36,7 @@ export default function ManualMatchSheet({ initialLineup }) {
     <BottomSheet
       hasList
       title={t('queue.manualMatch')}
-      subtitle={t('lineup.hint')}
+      subtitle={t(isComplete(slots) ? 'lineup.fullHint' : 'lineup.hint')}
       footer={
         <ButtonRow>
           {renderSubmitButton(t('queue.addToEnd'), 'secondary', false)}

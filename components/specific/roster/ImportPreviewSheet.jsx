@@ -20,8 +20,15 @@ import SkippedLineRow from './SkippedLineRow.jsx';
 
 const SKIPPED_TITLE_ITEM = { key: 'skippedTitle' };
 
-/** Shows what `roster` would change, before anything changes. */
-export default function ImportPreviewSheet({ target, roster, subtitle, notice, headerAction }) {
+/** Shows what `roster` would change, before anything changes. `isBlocked` disables the import. */
+export default function ImportPreviewSheet({
+  target,
+  roster,
+  subtitle,
+  notice,
+  isBlocked,
+  headerAction,
+}) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { openSheet, closeAllSheets } = useOverlays();
@@ -105,7 +112,7 @@ export default function ImportPreviewSheet({ target, roster, subtitle, notice, h
             ? t(isSession ? 'players.addCount' : 'contacts.addCount', { count: plan.addedCount })
             : t('roster.apply')
         }
-        isDisabled={tickedCount === 0}
+        isDisabled={isBlocked || tickedCount === 0}
         onPress={submitImport}
       />
     </>

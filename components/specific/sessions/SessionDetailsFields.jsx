@@ -30,7 +30,7 @@ export default function SessionDetailsFields({ form }) {
         {...form.getInputProps('name')}
       />
       <Field label={t('editor.sport')}>
-        <ButtonRow role="radiogroup" aria-label={t('editor.sport')} style={tw`gap-y-0`}>
+        <ButtonRow role="radiogroup" aria-label={t('editor.sport')} style={tw`gap-x-1.5 gap-y-0`}>
           {SPORTS.map((sport) => (
             <Chip
               key={sport}
@@ -39,7 +39,6 @@ export default function SessionDetailsFields({ form }) {
               leading={
                 <SportIcon
                   sport={sport}
-                  size={18}
                   color={sport === values.sport ? 'onPrimary' : 'textMuted'}
                 />
               }

@@ -11,7 +11,7 @@ export function FairnessHeader() {
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (
-    <View aria-hidden style={tw`flex-row gap-3`}>
+    <View aria-hidden style={tw`flex-row gap-4`}>
       <View style={tw`flex-1`} />
       {['games', 'waitMinutes'].map((column) => (
         <AppText key={column} variant="small" color="textMuted" style={tw`flex-1`}>
@@ -32,7 +32,7 @@ export function FairnessRow({ row, summary: { maxGameCount, maxWaitMs } }) {
     t('players.waited', { wait: formatMinutes(t, row.waitMs) }),
   ]);
   return (
-    <View accessible aria-label={label} style={tw`flex-row items-center gap-3 py-1`}>
+    <View accessible aria-label={label} style={tw`flex-row items-center gap-4 py-1`}>
       <AppText variant="label" numberOfLines={1} style={tw`flex-1`}>
         {row.name}
       </AppText>
