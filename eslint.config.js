@@ -80,6 +80,10 @@ export default defineConfig([
           message: 'Browser behaviour belongs in dev/.',
         },
         {
+          selector: 'TaggedTemplateExpression > TemplateLiteral[expressions.length>0]',
+          message: 'The React Compiler skips a component that has this. Use tw.style(`...`).',
+        },
+        {
           selector: "JSXAttribute[name.name='maxLength']",
           message: 'maxLength interrupts input-method composition. Validate on submit.',
         },

@@ -8,10 +8,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import MessageHost from '../components/MessageHost.jsx';
 import { AppContext } from '../context/AppContext.js';
+import { createOverlayStore } from '../context/createOverlayStore.js';
 import { ThemeProvider } from '../context/ThemeContext.jsx';
 import { TranslationProvider } from '../context/TranslationContext.jsx';
 import { createAppStore } from '../store/createAppStore.js';
-import { createOverlayStore } from '../store/createOverlayStore.js';
 
 import LaunchGate from './LaunchGate.jsx';
 import RecoveryScreen from './RecoveryScreen.jsx';

@@ -14,7 +14,9 @@ export default function Avatar({ name, icon, isSelected = false }) {
   return (
     <View
       aria-hidden
-      style={tw`w-10.5 h-10.5 rounded-full items-center justify-center ${isSelected ? 'bg-primary' : 'bg-accentSoft'}`}
+      style={tw.style(
+        `w-10.5 h-10.5 rounded-full items-center justify-center ${isSelected ? 'bg-primary' : 'bg-accentSoft'}`,
+      )}
     >
       {iconName ? (
         <Icon name={iconName} size={22} color={color} />

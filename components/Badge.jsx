@@ -11,7 +11,9 @@ export default function Badge({ label, tone = 'neutral', icon }) {
   const { fill, text } = TONES[tone];
   return (
     <View
-      style={tw`flex-row items-center gap-1 shrink max-w-full px-2.5 py-0.75 rounded-full bg-${fill}`}
+      style={tw.style(
+        `flex-row items-center gap-1 shrink max-w-full px-2.5 py-0.75 rounded-full bg-${fill}`,
+      )}
     >
       {icon && <Icon name={icon} size={12} color={text} />}
       <AppText variant="small" color={text} numberOfLines={1} style={tw`shrink`}>

@@ -1,13 +1,13 @@
 import { use, useEffect, useState } from 'react';
 import { Keyboard, Pressable, ScrollView, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION_DURATION_MS } from '../constants/layout.js';
 import { useOverlays, useServices } from '../context/AppContext.js';
 import { IsTopSheetContext } from '../context/SheetContext.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { useTranslation } from '../context/TranslationContext.jsx';
+import { useSlideIn } from '../hooks/useSlideIn.js';
 
 import AppText from './AppText.jsx';
 import Button from './Button.jsx';
@@ -34,6 +34,7 @@ export default function BottomSheet({
   const { closeSheet } = useOverlays();
   const insets = useSafeAreaInsets();
   const isTopSheet = use(IsTopSheetContext);
+  const slideInStyle = useSlideIn();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestDismissal() {
@@ -61,11 +62,11 @@ export default function BottomSheet({
         aria-modal
         aria-label={title}
         onAccessibilityEscape={requestDismissal}
-        entering={SlideInDown.duration(MOTION_DURATION_MS)}
         style={[
           tw`shrink w-full max-w-140 self-center rounded-t-3xl bg-surface`,
           hasList && tw`grow max-h-220`,
           { paddingBottom: Math.max(insets.bottom, 12) },
+          slideInStyle,
         ]}
       >
         <View style={tw`flex-row items-center gap-2 px-5 pt-4 pb-2`}>

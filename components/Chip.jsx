@@ -27,7 +27,7 @@ export default function Chip({ label, role = 'radio', isSelected, dotColor, lead
         {leading}
         {dotColor && isSelected && <Icon name="checkmark" size={14} color={textColor} />}
         {dotColor && !isSelected && (
-          <View style={tw`w-2.5 h-2.5 mx-0.5 rounded-full bg-${dotColor}`} />
+          <View style={tw.style(`w-2.5 h-2.5 mx-0.5 rounded-full bg-${dotColor}`)} />
         )}
         <AppText variant="label" color={textColor} numberOfLines={1} style={tw`shrink`}>
           {label}

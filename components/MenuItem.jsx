@@ -12,7 +12,7 @@ export default function MenuItem({ icon, isDestructive = false, ...rowProps }) {
     <ListRow
       titleColor={isDestructive ? 'danger' : 'text'}
       leading={
-        <View style={tw`w-10 h-10 rounded-xl items-center justify-center bg-${fill}`}>
+        <View style={tw.style(`w-10 h-10 rounded-xl items-center justify-center bg-${fill}`)}>
           <Icon name={icon} color={isDestructive ? 'onDangerSoft' : 'accent'} />
         </View>
       }

@@ -21,7 +21,7 @@ export default function Notice({
   return (
     <View
       style={[
-        tw`flex-row flex-wrap items-center justify-end gap-2 p-3 rounded-2xl bg-${fill}`,
+        tw.style(`flex-row flex-wrap items-center justify-end gap-2 p-3 rounded-2xl bg-${fill}`),
         style,
       ]}
     >

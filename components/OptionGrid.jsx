@@ -22,7 +22,9 @@ export default function OptionGrid({ label, options, columnCount, value, onChang
             style={[tw`p-0.5 min-h-12`, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
           >
             <View
-              style={tw`grow items-center justify-center rounded-xl ${isSelected ? 'bg-primary' : 'bg-surfaceMuted'}`}
+              style={tw.style(
+                `grow items-center justify-center rounded-xl ${isSelected ? 'bg-primary' : 'bg-surfaceMuted'}`,
+              )}
             >
               <AppText variant="strong" color={isSelected ? 'onPrimary' : 'text'} hasTabularDigits>
                 {option.text}

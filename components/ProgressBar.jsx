@@ -10,7 +10,7 @@ export default function ProgressBar({ ratio, color, valueText, style }) {
   return (
     <View style={[tw`flex-row items-center gap-1.5`, style]}>
       <View style={tw`flex-1 h-2.5 rounded-full overflow-hidden bg-surfaceMuted`}>
-        <View style={[tw`h-full rounded-full bg-${color}`, { width: `${100 * ratio}%` }]} />
+        <View style={[tw.style(`h-full rounded-full bg-${color}`), { width: `${100 * ratio}%` }]} />
       </View>
       <AppText variant="label" hasTabularDigits style={tw`min-w-6.5`}>
         {valueText}

@@ -20,7 +20,7 @@ export default function SearchField({ label, value, onChangeText, autoFocus, sty
         autoFocus={autoFocus}
         autoCapitalize="none"
         returnKeyType="search"
-        style={tw`px-11`}
+        style={value === '' ? tw`pl-11` : tw`px-11`}
       />
       <View style={[tw`absolute left-3.5`, { pointerEvents: 'none' }]}>
         <Icon name="search" color="textMuted" />

@@ -8,7 +8,7 @@ export function useFileExport() {
   const { files, sharing } = useServices();
   const { showToast } = useOverlays();
 
-  return function exportFile(baseName, fileType, text) {
+  function exportFile(baseName, fileType, text) {
     const showFailure = (message) =>
       showToast({
         message,
@@ -20,5 +20,7 @@ export function useFileExport() {
       (uri) => sharing.shareFile(uri, fileType).catch(() => showFailure(t('export.shareFailed'))),
       () => showFailure(t('storage.saveFailed')),
     );
-  };
+  }
+
+  return exportFile;
 }

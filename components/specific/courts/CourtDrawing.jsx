@@ -24,7 +24,7 @@ export default function CourtDrawing({ sport, state, children }) {
     [x1, 100 - y1, x2, 100 - y2],
   ]);
   return (
-    <View style={tw`flex-1 rounded-xl overflow-hidden bg-${fill}`}>
+    <View style={tw.style(`grow rounded-xl overflow-hidden bg-${fill}`)}>
       <View aria-hidden style={tw`absolute inset-0`}>
         <Svg width="100%" height="100%">
           {lines.map((points, index) => {

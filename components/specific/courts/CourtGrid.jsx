@@ -9,7 +9,7 @@ import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import CourtTile from './CourtTile.jsx';
 
 const GAP = 10;
-const PADDING = { horizontal: 16, vertical: 12 };
+const PADDING = { horizontal: 16, minHorizontal: 6, vertical: 12 };
 const MAX_TILE_WIDTH = 380;
 const MIN_TILE_HEIGHT = 200;
 const MAX_ASPECT_RATIO = 1.9;
@@ -40,6 +40,11 @@ export default function CourtGrid() {
   const columnCount = useSession(selectColumnCount);
   const rowCount = Math.ceil(courtIds.length / columnCount);
   const tile = computeTileSize(viewport, columnCount, rowCount, windowSize.fontScale);
+  // One spare point keeps rounding from wrapping the last column.
+  const gridWidth = columnCount * (tile.width + GAP) - GAP + 1;
+  // On a narrow phone the margins give way before the grid starts to scroll.
+  const canFit = gridWidth + 2 * PADDING.minHorizontal <= viewport.width;
+  const paddingHorizontal = canFit ? PADDING.minHorizontal : PADDING.horizontal;
   return (
     <ScrollView onLayout={updateViewport} style={tw`flex-1`} alwaysBounceVertical={false}>
       <ScrollView
@@ -48,15 +53,10 @@ export default function CourtGrid() {
         alwaysBounceHorizontal={false}
         contentContainerStyle={[
           tw`grow justify-center`,
-          { paddingHorizontal: PADDING.horizontal, paddingVertical: PADDING.vertical },
+          { paddingHorizontal, paddingVertical: PADDING.vertical },
         ]}
       >
-        <View
-          style={[
-            tw`flex-row flex-wrap`,
-            { gap: GAP, width: columnCount * (tile.width + GAP) - GAP + 1 },
-          ]}
-        >
+        <View style={[tw`flex-row flex-wrap`, { gap: GAP, width: gridWidth }]}>
           {courtIds.map((courtId) => (
             <CourtTile key={courtId} courtId={courtId} width={tile.width} height={tile.height} />
           ))}

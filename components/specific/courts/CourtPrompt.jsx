@@ -40,11 +40,11 @@ export default function CourtPrompt({ kind }) {
   return (
     <View style={tw`flex-1 items-center px-1`}>
       <View style={tw`flex-1`} />
-      <View style={tw`w-15 h-15 rounded-full items-center justify-center bg-${disc}`}>
+      <View style={tw.style(`w-15 h-15 rounded-full items-center justify-center bg-${disc}`)}>
         <Icon name={icon} size={28} color={iconColor} />
       </View>
       <View style={tw`flex-1 max-w-full pt-1.5`}>
-        <AppText variant="label" color={color} style={tw`px-1 text-center bg-${fill}`}>
+        <AppText variant="label" color={color} style={tw.style(`px-1 text-center bg-${fill}`)}>
           {t(textKey)}
         </AppText>
       </View>

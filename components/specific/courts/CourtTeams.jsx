@@ -8,7 +8,7 @@ import AppText from '../../AppText.jsx';
 
 const MIN_FONT_SIZE = 18;
 const LINE_HEIGHT_RATIO = 1.3;
-const TEAM_HEIGHT_RATIO = 0.43;
+const TEAM_HEIGHT_RATIO = 0.44;
 const HORIZONTAL_PADDING = 16;
 
 /** A team on each side of the net, as large as `size` and `maxFontSize` allow. */
@@ -26,7 +26,9 @@ export default function CourtTeams({ namesA, namesB, size, maxFontSize }) {
   const maxFontScale = Math.max(1, (MIN_FONT_SIZE * fontScale) / fontSize);
 
   const renderTeam = (names) => (
-    <View style={tw`flex-1 items-center justify-center gap-0.5 px-1`}>
+    <View
+      style={[tw`grow items-center justify-center gap-0.5 p-1`, { minHeight: size.height / 2 }]}
+    >
       {names.map((name, index) => (
         <AppText
           key={index}
@@ -42,7 +44,7 @@ export default function CourtTeams({ namesA, namesB, size, maxFontSize }) {
     </View>
   );
   return (
-    <Animated.View entering={FadeIn.duration(2 * MOTION_DURATION_MS)} style={tw`flex-1`}>
+    <Animated.View entering={FadeIn.duration(2 * MOTION_DURATION_MS)} style={tw`grow`}>
       {renderTeam(namesA)}
       {renderTeam(namesB)}
     </Animated.View>

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useOverlays } from '../../../context/AppContext.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
@@ -54,29 +56,39 @@ export default function CourtTile({ courtId, width, height }) {
     canStart && t('courts.startNext'),
   ];
   return (
-    <Card style={[{ width, height }, canStart && tw`border-accentBorder`]}>
-      <Touchable
-        label={t('common.optionsFor', { name: court.name })}
-        disabled={isReadOnly}
-        onPress={openMenu}
-        style={tw`flex-row items-center justify-between gap-1.5 px-3`}
-      >
-        <AppText
-          variant="strong"
-          color={court.state === 'unavailable' ? 'textMuted' : 'text'}
-          numberOfLines={1}
-          style={tw`flex-1`}
+    <Card style={[{ width, minHeight: height }, canStart && tw`border-accentBorder`]}>
+      <View>
+        {/* The menu button lies under the header, so that a screen reader reaches the timer too. */}
+        <Touchable
+          isBackdrop
+          label={t('common.optionsFor', { name: court.name })}
+          disabled={isReadOnly}
+          onPress={openMenu}
+        />
+        <View
+          style={[
+            tw`flex-row flex-wrap content-center items-center gap-x-1.5 px-3`,
+            { minHeight: HEADER_HEIGHT, pointerEvents: 'none' },
+          ]}
         >
-          {court.name}
-        </AppText>
-        {match && <MatchTimer key={match.id} startedAt={match.startedAt} />}
-        {canStart && <Badge tone="accent" label={t('courts.free')} />}
-      </Touchable>
+          <AppText
+            aria-hidden
+            variant="strong"
+            color={court.state === 'unavailable' ? 'textMuted' : 'text'}
+            numberOfLines={1}
+            style={tw`grow basis-16`}
+          >
+            {court.name}
+          </AppText>
+          {match && <MatchTimer key={match.id} startedAt={match.startedAt} />}
+          {canStart && <Badge tone="accent" label={t('courts.free')} />}
+        </View>
+      </View>
       <Touchable
         label={joinLabel(label)}
         disabled={isReadOnly}
         onPress={runMainAction}
-        style={tw`flex-1 px-1.5 pb-1.5`}
+        style={tw`grow px-1.5 pb-1.5`}
       >
         <CourtDrawing sport={sport} state={court.state}>
           {match ? (
@@ -86,7 +98,7 @@ export default function CourtTile({ courtId, width, height }) {
               namesB={namesB}
               size={{
                 width: width - 2 * COURT_INSET,
-                height: height - HEADER_HEIGHT - COURT_INSET,
+                height: height - HEADER_HEIGHT - COURT_INSET - 1,
               }}
               maxFontSize={Math.min(MAX_NAME_FONT_SIZE, width / WIDTH_PER_FONT_POINT)}
             />

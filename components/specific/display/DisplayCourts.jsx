@@ -10,7 +10,7 @@ import AppText from '../../AppText.jsx';
 
 import DisplayCourt from './DisplayCourt.jsx';
 
-const MIN_CELL_SIZE = { width: 170, height: 180 };
+const MIN_CELL_SIZE = { width: 150, height: 180 };
 /** A tablet is read from further away, so it pages before its courts get as small as a phone's. */
 const MAX_CELLS_ON_SHORT_SIDE = 4;
 

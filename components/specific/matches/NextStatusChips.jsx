@@ -38,7 +38,7 @@ export default function NextStatusChips({ playerIds, nextStatuses, onChange }) {
               label={`${names[index]}, ${statusText}`}
               accessibilityHint={t('finish.nextStatusHint')}
               onPress={() => onChange({ ...nextStatuses, [playerId]: next })}
-              style={tw`flex-1 justify-center p-1 rounded-xl bg-${fill}`}
+              style={tw.style(`flex-1 justify-center p-1 rounded-xl bg-${fill}`)}
             >
               <AppText
                 variant="label"

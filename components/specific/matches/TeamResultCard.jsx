@@ -22,11 +22,11 @@ export default function TeamResultCard({ side, playerIds, form }) {
     <Card isSelected={hasWon} style={tw`flex-1 items-center px-2 pt-2.5 border-2`}>
       {/* The whole card chooses the winner; the score input lies over it. */}
       <Touchable
+        isBackdrop
         role="checkbox"
         aria-checked={hasWon}
         label={t('result.teamWon', { team })}
         onPress={() => form.toggleWinner(side)}
-        style={tw`absolute inset-0`}
       />
       <View style={[tw`self-stretch mb-2`, { pointerEvents: 'none' }]}>
         {names.map((name, index) => (

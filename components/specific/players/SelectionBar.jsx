@@ -38,7 +38,7 @@ export default function SelectionBar({ playerIds, onSelectAll, onDone }) {
   return (
     <BottomBar style={tw`pt-0.5`}>
       <ButtonRow style={tw`gap-x-3 gap-y-0`}>
-        <AppText variant="strong" aria-live="polite" style={tw`grow`}>
+        <AppText variant="strong" aria-live="polite" style={tw`flex-1`}>
           {t('players.selectedCount', { count: playerIds.length })}
         </AppText>
         <Button variant="plain" label={t('common.selectAll')} onPress={onSelectAll} />

@@ -31,7 +31,9 @@ export default function TagFields({ label, form, onSubmit }) {
               onPress={() => form.setValue('color', color)}
               style={tw`items-center justify-center`}
             >
-              <View style={tw`w-9 h-9 rounded-full items-center justify-center bg-${color}`}>
+              <View
+                style={tw.style(`w-9 h-9 rounded-full items-center justify-center bg-${color}`)}
+              >
                 {color === form.values.color && <Icon name="checkmark" size={22} color="surface" />}
               </View>
             </Touchable>

@@ -29,7 +29,7 @@ function ExistingTagRow({ tag, playerIds, onToggle }) {
       <ChoiceRow
         title={tag.text}
         isChecked={isApplied}
-        trailing={<View style={tw`w-4 h-4 mr-2 rounded-full bg-${tag.color}`} />}
+        trailing={<View style={tw.style(`w-4 h-4 mr-2 rounded-full bg-${tag.color}`)} />}
         onPress={() => onToggle(isApplied ? 'removeTag' : 'applyTag', { tagId: tag.id })}
         style={tw`flex-1`}
       />

@@ -11,7 +11,7 @@ export function useWithdrawal(onDone) {
   const { openSheet } = useOverlays();
   const { runAndCloseSheets } = useSessionActions();
 
-  return function withdrawPlayers(actionName, playerIds, resolution) {
+  function withdrawPlayers(actionName, playerIds, resolution) {
     const { refusal } = runAndCloseSheets(actionName, { playerIds, resolution });
     if (refusal?.code === 'lockedMatch') {
       const onResolve = (choice) => withdrawPlayers(actionName, playerIds, choice);
@@ -19,5 +19,7 @@ export function useWithdrawal(onDone) {
     } else {
       onDone?.();
     }
-  };
+  }
+
+  return withdrawPlayers;
 }

@@ -38,7 +38,9 @@ export function StandingRow({ row }) {
       style={tw`flex-row items-center py-1.5`}
     >
       <View
-        style={tw`min-w-7 min-h-7 mr-2.5 items-center justify-center rounded-full ${isOnPodium ? 'bg-primary' : 'bg-surfaceMuted'}`}
+        style={tw.style(
+          `min-w-7 min-h-7 mr-2.5 items-center justify-center rounded-full ${isOnPodium ? 'bg-primary' : 'bg-surfaceMuted'}`,
+        )}
       >
         <AppText variant="small" color={isOnPodium ? 'onPrimary' : 'textMuted'}>
           {row.rank}

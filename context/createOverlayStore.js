@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 /** What is shown over the screens and never stored: a stack of sheets, a toast and a banner. */
@@ -15,6 +16,8 @@ export function createOverlayStore() {
   function openSheet(element) {
     const { sheets } = getState();
     if (sheets.at(-1)?.element.type !== element.type) {
+      // The input that has the keyboard is about to be covered.
+      Keyboard.dismiss();
       setState({ sheets: [...sheets, addKey({ element })], toast: null, announcement: null });
     }
   }
