@@ -40,6 +40,11 @@ export default {
       displayName: 'native',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
+      // Metro bundles this source. The CommonJS build has gesture callbacks that are not worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       testMatch: ['<rootDir>/tests/**/*.test.jsx', '<rootDir>/tests/services/**/*.test.js'],
       // The React Compiler is on, as in the release, so that render counts are representative.
       transform: {
@@ -52,7 +57,10 @@ export default {
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/tests/support/setUpTextDecoder.js',
       ],
-      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/tests/support/setUpNativeMocks.js',
+        '<rootDir>/tests/support/app/consoleGuard.js',
+      ],
     },
   ],
 };
