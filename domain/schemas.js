@@ -26,6 +26,8 @@ import {
 } from '../constants/options.js';
 import { countCodePoints } from '../utils/text.js';
 
+import { GAMES_CREDIT_STEP } from './rotation/gamesCredit.js';
+
 /** Single-line text: control characters and lone surrogates become spaces, and the length counts code points. */
 function createTextSchema(maxLength) {
   return z
@@ -116,7 +118,7 @@ export const playerSchema = z.object({
   /** Distinguishes an absent player who has left from one who has not checked in. */
   hasArrived: z.boolean(),
   gamesPlayed: countSchema,
-  gamesCredit: countSchema,
+  gamesCredit: z.number().min(0).multipleOf(GAMES_CREDIT_STEP),
   /** Null while resting or absent. Kept while playing, so that a swap can give the wait back. */
   waitingSince: timestampSchema.nullable(),
   totalWaitMs: countSchema,

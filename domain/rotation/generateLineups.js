@@ -26,11 +26,11 @@ function findNextLineup(pool, buckets, matchType, lineupFilters) {
   return null;
 }
 
-function generateFromPlayers(data, players, { lineupCount, simultaneousCount }, context) {
+function generateFromPlayers(data, players, options, context) {
+  const { lineupCount, simultaneousCount, lineupFilters } = options;
   const matchType = data.session.defaultType;
   const pool = createCandidatePool(data, players, resolveGroups(data, context), context);
   const buckets = createBuckets(pool);
-  const lineupFilters = createLineupFilters(data);
   const lineups = [];
   while (lineups.length < lineupCount) {
     const lineup = findNextLineup(pool, buckets, matchType, lineupFilters);
@@ -46,7 +46,24 @@ function generateFromPlayers(data, players, { lineupCount, simultaneousCount }, 
     const simultaneousLineups = lineups.splice(0, simultaneousCount);
     lineups.unshift(...repartitionLineups(pool, simultaneousLineups, lineupFilters[0]));
   }
-  return lineups.map(toIdLineup);
+  return lineups;
+}
+
+/**
+ * Leaves the last of `players` out, unless they are needed to complete one more lineup for a group
+ * or to avoid a cancelled lineup.
+ */
+function generateWithoutLastPlayer(data, players, options, context) {
+  const countPreferred = (lineups) => lineups.filter(options.lineupFilters[0]).length;
+  const lineups = generateFromPlayers(data, players.slice(0, -1), options, context);
+  if (countPreferred(lineups) === options.lineupCount) {
+    return lineups;
+  }
+  const lineupsWithLast = generateFromPlayers(data, players, options, context);
+  const advantage =
+    lineupsWithLast.length - lineups.length ||
+    countPreferred(lineupsWithLast) - countPreferred(lineups);
+  return advantage > 0 ? lineupsWithLast : lineups;
 }
 
 /**
@@ -61,16 +78,12 @@ export function generateLineups(data, { lineupCount, simultaneousCount }, contex
   if (maxCount <= 0) {
     return [];
   }
-  const counts = { lineupCount: maxCount, simultaneousCount };
+  const lineupFilters = createLineupFilters(data);
+  const options = { lineupCount: maxCount, simultaneousCount, lineupFilters };
 
   const leftoverCount = players.length - lineupSize * Math.min(maxCount, simultaneousCount);
   const isLastUngrouped = !groupRules.mergedGroupByPlayerId.has(players[players.length - 1].id);
-  const generateFrom = (somePlayers) => generateFromPlayers(data, somePlayers, counts, context);
-  if (simultaneousCount < 2 || leftoverCount !== 1 || !isLastUngrouped) {
-    return generateFrom(players);
-  }
-  // The last player sits out, unless a group needs them to complete one more lineup.
-  const lineups = generateFrom(players.slice(0, -1));
-  const lineupsWithLast = lineups.length < maxCount ? generateFrom(players) : [];
-  return lineupsWithLast.length > lineups.length ? lineupsWithLast : lineups;
+  const shouldLastSitOut = simultaneousCount >= 2 && leftoverCount === 1 && isLastUngrouped;
+  const generate = shouldLastSitOut ? generateWithoutLastPlayer : generateFromPlayers;
+  return generate(data, players, options, context).map(toIdLineup);
 }

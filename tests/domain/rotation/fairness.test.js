@@ -1,5 +1,9 @@
 /** Faults that hosts report against other rotation apps, played through the store. */
-import { countGamesFrom } from '../../../benchmarks/simulation/metrics.js';
+import {
+  averageMetrics,
+  countGamesFrom,
+  measureLatecomer,
+} from '../../../benchmarks/simulation/metrics.js';
 import { simulateScenario } from '../../../benchmarks/simulation/playScenario.js';
 import { createRandomScenario } from '../../../benchmarks/simulation/randomScenario.js';
 import { createStoreDriver } from '../../../benchmarks/simulation/storeDriver.js';
@@ -66,6 +70,25 @@ it.each(['continuous', 'rounds'])(
 
       expect(gameCounts.at(-1)).toBeLessThanOrEqual(Math.max(...gameCounts.slice(0, -1)) + 1);
     }
+  },
+);
+
+it.each([
+  [13, 2],
+  [14, 2],
+  [19, 3],
+  [20, 3],
+])(
+  "gives a latecomer within 10%% of the others' games in rounds of %i players on %i courts",
+  async (playerCount, courtCount) => {
+    const metricsList = [];
+    for (const seed of createRange(30)) {
+      const options = { seed, playerCount, courtCount, schedulingMode: 'rounds' };
+      const scenario = createRandomScenario({ ...options, arrivalMinute: 60 });
+      metricsList.push(measureLatecomer(scenario, await simulateScenario(scenario)));
+    }
+    const { latecomerGamesPercent } = averageMetrics(metricsList);
+    expect(Math.abs(latecomerGamesPercent - 100)).toBeLessThanOrEqual(10);
   },
 );
 

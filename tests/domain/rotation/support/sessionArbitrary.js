@@ -24,7 +24,7 @@ function createPlayerArbitrary(id) {
     .record({
       rating: fc.oneof(fc.constant(5), fc.integer({ min: 1, max: 10 })),
       gamesPlayed: fc.integer({ min: 0, max: 2 }),
-      gamesCredit: fc.constantFrom(0, 0, 0, 1),
+      gamesCredit: fc.constantFrom(0, 0, 0, 0.25, 1),
       status: fc.constantFrom(...Array(10).fill('waiting'), 'playing', 'resting'),
       waitMs: waitMsArbitrary,
     })
