@@ -22,15 +22,20 @@ export function createRowFromSkippedLine({ suggestedName, text }, key, data) {
   return createPreviewRow(player, key, data);
 }
 
-/** Pairs `rows`, which share a name, with the session's `players` and the `contacts` of that name. */
-function matchNamesakes(rows, players, contacts) {
+/**
+ * Pairs `rows`, which share a name, with the session's `players` and the `contacts` of that name.
+ * A row is ambiguous when there are more contacts to choose from than rows that need one.
+ */
+function matchNamesakes(rows, players, contacts, canJoinAsGuest) {
   const chosenIds = new Set(rows.map((row) => row.chosenContactId).filter(Boolean));
   const joinedIds = new Set(players.map((player) => player.contactId));
   const freePlayers = players.filter((player) => !chosenIds.has(player.contactId));
   const freeContacts = contacts.filter(({ id }) => !chosenIds.has(id) && !joinedIds.has(id));
-  const undecidedCount = rows.filter((row) => row.chosenContactId === undefined).length;
-  const isAmbiguous = freeContacts.length > Math.max(1, undecidedCount - freePlayers.length);
   const findContact = (contactId) => contacts.find(({ id }) => id === contactId);
+  const undecidedCount = rows.filter((row) => row.chosenContactId === undefined).length;
+  const joinedContactCount = freePlayers.filter(({ contactId }) => findContact(contactId)).length;
+  const isPlayerAmbiguous = joinedContactCount > undecidedCount;
+  const isAmbiguous = freeContacts.length > Math.max(1, undecidedCount - freePlayers.length);
 
   return rows.map(({ chosenContactId, isGuest }) => {
     if (chosenContactId !== undefined) {
@@ -40,11 +45,14 @@ function matchNamesakes(rows, players, contacts) {
         player: contact && players.find(({ contactId }) => contactId === contact.id),
       };
     }
+    if (isPlayerAmbiguous) {
+      return { isAmbiguous: true };
+    }
     if (freePlayers.length > 0) {
       const player = freePlayers.shift();
       return { player, contact: findContact(player.contactId) };
     }
-    if (isGuest) {
+    if (isGuest && canJoinAsGuest) {
       return {};
     }
     return isAmbiguous ? { isAmbiguous } : { contact: freeContacts.shift() };
@@ -80,9 +88,15 @@ export function resolvePreviewRows(rows, data, contacts) {
     getNameKey(getProfile(player, contacts)),
   );
   const resolvedRowsByKey = new Map();
-  for (const [nameKey, namesakes] of groupBy(rows, getNameKey)) {
+  // Ticked rows come first, so that an unticked namesake does not take their contact.
+  const orderedRows = [
+    ...rows.filter((row) => row.isTicked),
+    ...rows.filter((row) => !row.isTicked),
+  ];
+  for (const [nameKey, namesakes] of groupBy(orderedRows, getNameKey)) {
     const candidates = contactsByName.get(nameKey) ?? [];
-    const matches = matchNamesakes(namesakes, playersByName.get(nameKey) ?? [], candidates);
+    const players = playersByName.get(nameKey) ?? [];
+    const matches = matchNamesakes(namesakes, players, candidates, data !== null);
     namesakes.forEach((row, index) => {
       const { contact, player } = matches[index];
       resolvedRowsByKey.set(row.key, {
@@ -113,10 +127,11 @@ export function findUnlistedPlayerIds(resolvedRows, data) {
     .map((player) => player.id);
 }
 
-function toEntry({ name, contact, outcome, resolvedRating: rating }) {
-  return contact
-    ? { contactId: contact.id, rating }
-    : { name, rating, isGuest: outcome === 'guest' };
+function toEntry({ name, contact, player, outcome, resolvedRating: rating }) {
+  if (contact) {
+    return { contactId: contact.id, rating };
+  }
+  return player ? { playerId: player.id, rating } : { name, rating, isGuest: outcome === 'guest' };
 }
 
 /** The input of `importPlayers` or `importContacts`, and the first row that needs the host. */
@@ -124,7 +139,7 @@ export function createImportPlan(resolvedRows, data) {
   const tickedRows = resolvedRows.filter((row) => row.isTicked);
   const addedOutcomes = data === null ? ['new'] : ['new', 'guest', 'contact'];
   return {
-    entries: tickedRows.filter((row) => row.contact || !row.player).map(toEntry),
+    entries: tickedRows.map(toEntry),
     listedPlayerIds: tickedRows.filter((row) => row.player).map((row) => row.player.id),
     addedCount: tickedRows.filter((row) => addedOutcomes.includes(row.outcome)).length,
     unresolvedRow: tickedRows.find((row) => row.outcome === 'ambiguous' || row.nameError),

@@ -36,6 +36,9 @@ export function applyChanges(records, changes) {
   }
   const recordsById = indexById(records);
   const changesById = indexById(changes.filter(({ id, before }) => recordsById.get(id) === before));
+  if (changesById.size === 0) {
+    return records;
+  }
   const nextRecords = records
     .map((record) => (changesById.has(record.id) ? changesById.get(record.id).after : record))
     .filter((record) => record !== undefined);

@@ -26,9 +26,8 @@ export function createSessionListActions({ getState, setState, commit, getContex
   }
 
   function addSession(data) {
-    const refusal = data.refusal ?? checkSessionLimit()?.refusal;
-    if (refusal) {
-      return { refusal };
+    if (data.refusal) {
+      return data;
     }
     commit(getOpeningChanges(getState(), data));
     return { sessionId: data.session.id };
@@ -60,8 +59,8 @@ export function createSessionListActions({ getState, setState, commit, getContex
 
   return {
     openSession,
-    createSession: (input) => addSession(createSession(input, getContext())),
-    duplicateSession: duplicateStoredSession,
+    createSession: (input) => checkSessionLimit() ?? addSession(createSession(input, getContext())),
+    duplicateSession: (input) => checkSessionLimit() ?? duplicateStoredSession(input),
     deleteSession,
     undeleteSession,
   };

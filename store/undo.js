@@ -3,7 +3,7 @@
  * whole SessionData reference, and revert a contact only while nothing else has touched it.
  */
 import { MAX_UNDO_STEPS } from '../constants/limits.js';
-import { applyChanges, invertChanges } from '../domain/recordChanges.js';
+import { applyChanges, diffRecords, invertChanges } from '../domain/recordChanges.js';
 import { assertLegal, checkLimit } from '../domain/refusals.js';
 
 import { selectSession, selectUndoHistory } from './state.js';
@@ -41,12 +41,16 @@ export function createUndoActions({ getState, commit }) {
     const { undoStack, redoStack } = selectUndoHistory(state);
     const step = undoStack.at(-1);
     assertLegal(step !== undefined, 'undo: undoStack is empty');
+    const openSession = step.before;
+    const contacts = revertContactChanges({ ...state, openSession }, step.contactChanges);
+    // Redo repeats only what this undo reverted, so it cannot recreate a contact deleted elsewhere.
+    const redoStep = { ...step, contactChanges: diffRecords(contacts, state.contacts) };
     commit({
-      openSession: step.before,
-      contacts: revertContactChanges({ ...state, openSession: step.before }, step.contactChanges),
+      openSession,
+      contacts,
       undoHistories: setUndoHistory(state, {
         undoStack: undoStack.slice(0, -1),
-        redoStack: [...redoStack, step],
+        redoStack: [...redoStack, redoStep],
       }),
     });
     return { step };

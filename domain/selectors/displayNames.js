@@ -4,6 +4,11 @@ import { countCodePoints } from '../../utils/text.js';
 /** A longer note would crowd the name off a court tile. */
 const MAX_SUFFIX_LENGTH = 16;
 
+/** A note of digits alone could equal the number of another namesake. */
+function isUsableSuffix(note = '') {
+  return /\D/.test(note) && countCodePoints(note) <= MAX_SUFFIX_LENGTH;
+}
+
 /**
  * Returns a Map from id to a name that tells namesakes apart: by a short note if unique,
  * otherwise by a number in list order. Each entry is `{ id, name, nameKey, note }`.
@@ -16,10 +21,7 @@ export function createDisplayNames(entries) {
       if (namesakes.length === 1) {
         namesById.set(id, name);
       } else {
-        const canUseNote =
-          note &&
-          countCodePoints(note) <= MAX_SUFFIX_LENGTH &&
-          entriesByNote.get(note).length === 1;
+        const canUseNote = isUsableSuffix(note) && entriesByNote.get(note).length === 1;
         namesById.set(id, `${name} (${canUseNote ? note : index + 1})`);
       }
     });

@@ -2,6 +2,7 @@ import { groupBy, sumBy } from '../../utils/collections.js';
 
 import {
   getMatchDurationMs,
+  getPlayerIds,
   selectCourtName,
   selectFinishedMatches,
   selectFirstStartTime,
@@ -12,11 +13,13 @@ import { selectCountedWaitMs, selectPlayEndTime } from './waits.js';
 
 function computeStandings(data, contacts, endTime) {
   const namesById = selectPlayerNames(data, contacts);
+  const finishedMatches = selectFinishedMatches(data);
+  const playedIds = new Set(finishedMatches.flatMap(getPlayerIds));
   const rowsById = new Map();
   for (const player of data.players) {
     const currentWaitMs =
       player.status === 'waiting' ? selectCountedWaitMs(data, player, endTime) : 0;
-    if (player.hasArrived || player.gamesPlayed > 0) {
+    if (player.hasArrived || playedIds.has(player.id)) {
       rowsById.set(player.id, {
         id: player.id,
         name: namesById.get(player.id),
@@ -35,7 +38,7 @@ function computeStandings(data, contacts, endTime) {
       row.pointDifference += pointDifference;
     }
   }
-  for (const { teamA, teamB, scoreA, scoreB, winner } of selectFinishedMatches(data)) {
+  for (const { teamA, teamB, scoreA, scoreB, winner } of finishedMatches) {
     const margin = scoreA === null ? 0 : scoreA - scoreB;
     addResult(teamA, winner === 'A', margin);
     addResult(teamB, winner === 'B', -margin);

@@ -1,7 +1,7 @@
 /** Transitions of `contacts` and `groups`. Each returns the collections that it changes. */
 import { DEFAULT_RATING } from '../../constants/limits.js';
 import { GROUP_SIZES } from '../../constants/options.js';
-import { findById, updateById, updateByIds } from '../../utils/collections.js';
+import { findById, removeWhere, updateById, updateByIds } from '../../utils/collections.js';
 import { assertLegal, checkLimit, parseFields } from '../refusals.js';
 import { contactFieldsSchema, groupFieldsSchema } from '../schemas.js';
 import { indexContacts } from '../selectors/contacts.js';
@@ -81,15 +81,15 @@ export function findGroupsDeletedWith(groups, contactId) {
 export function deleteContact({ contactId }, { contacts, groups }) {
   const contact = getRecord(contacts, contactId, 'contact');
   const deletedGroups = findGroupsDeletedWith(groups, contactId);
+  const remainingGroups = removeWhere(groups, (group) => deletedGroups.includes(group));
+  const reducedGroupIds = remainingGroups
+    .filter((group) => group.memberIds.includes(contactId))
+    .map((group) => group.id);
   return {
     contacts: contacts.filter((other) => other !== contact),
-    groups: groups
-      .filter((group) => !deletedGroups.includes(group))
-      .map((group) =>
-        group.memberIds.includes(contactId)
-          ? { ...group, memberIds: group.memberIds.filter((id) => id !== contactId) }
-          : group,
-      ),
+    groups: updateByIds(remainingGroups, reducedGroupIds, ({ memberIds }) => ({
+      memberIds: memberIds.filter((id) => id !== contactId),
+    })),
   };
 }
 

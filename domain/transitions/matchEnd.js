@@ -1,4 +1,4 @@
-import { parseFields } from '../refusals.js';
+import { assertLegal, parseFields } from '../refusals.js';
 import { matchResultSchema } from '../schemas.js';
 import { getPlayerIds, getWinner, selectQueue } from '../selectors/matches.js';
 
@@ -6,6 +6,7 @@ import { setCourtState, startMatch } from './matchStart.js';
 import { getOffCourtChanges, updatePlayers } from './playerStates.js';
 import { assertLineupAvailable, fillQueue } from './queue.js';
 import {
+  createQueuedMatch,
   haveSameTeams,
   moveMatchToEnd,
   rebuildQueue,
@@ -13,6 +14,8 @@ import {
   setQueue,
 } from './queueRebuild.js';
 import { getMatch } from './records.js';
+
+const OFF_COURT_STATUSES = ['waiting', 'resting', 'absent'];
 
 /** Returns `{ fields: { scoreA, scoreB, winner } }` or a refusal. A score decides the winner. */
 export function parseResult(input) {
@@ -27,6 +30,10 @@ export function parseResult(input) {
 export function endCourtMatch(data, input, outcome, now) {
   const { matchId, nextStatuses = {}, shouldCloseCourt = false } = input;
   const match = getMatch(data, matchId, 'onCourt');
+  assertLegal(
+    Object.values(nextStatuses).every((status) => OFF_COURT_STATUSES.includes(status)),
+    `nextStatuses=${JSON.stringify(nextStatuses)}, expected ${OFF_COURT_STATUSES.join(' or ')}`,
+  );
   const nextData = setCourtState(
     moveMatchToEnd(data, { ...match, ...outcome, endedAt: now }),
     match.courtId,
@@ -58,9 +65,13 @@ export function previewTurnover(data, input, context) {
   return finishedData.refusal ? finishedData : fillQueue(finishedData, context);
 }
 
-function replaceHeadLineup(data, { teamA, teamB }, context) {
+function replaceHeadLineup(data, lineup, context) {
   const [head, ...laterMatches] = selectQueue(data);
-  const match = { ...head, teamA, teamB, isLocked: true };
+  const match = {
+    ...createQueuedMatch(data, head.id, lineup),
+    manual: head.manual,
+    isLocked: true,
+  };
   assertLineupAvailable(setQueue(data, laterMatches), match);
   const nextData = setQueue(data, [match, ...laterMatches]);
   return releaseFromProvisionalMatches(nextData, getPlayerIds(match), context);

@@ -91,7 +91,9 @@ export function lockMatch(data, { matchId }) {
 }
 
 export function unlockMatch(data, { matchId }) {
-  getMatch(data, matchId, 'queued');
+  if (!getMatch(data, matchId, 'queued').isLocked) {
+    return data;
+  }
   return {
     ...data,
     matches: updateById(data.matches, matchId, { isLocked: false, manual: false }),

@@ -28,15 +28,12 @@ export function createSession(input, context) {
   return editSession(createEmptySession(defaults, context), input, context);
 }
 
-/** Appends `suffix` unless it is there already, shortening `name` to fit the length limit. */
+/** Appends `suffix`, shortening `name` to fit the length limit. */
 function createCopyName(name, suffix) {
-  if (name.endsWith(suffix)) {
-    return name;
-  }
   return [...name].slice(0, MAX_LENGTHS.title - countCodePoints(suffix)).join('') + suffix;
 }
 
-/** Copies the courts, the players other than guests, and the tags. Copies no matches. */
+/** Copies the courts, the players other than guests, and the tags. Every group is on in the copy. */
 export function duplicateSession(source, { nameSuffix, date, isAbsent = false }, context) {
   const { createId, contacts } = context;
   const data = createEmptySession(
@@ -45,6 +42,7 @@ export function duplicateSession(source, { nameSuffix, date, isAbsent = false },
       name: createCopyName(source.session.name, nameSuffix),
       date,
       sourceSessionId: source.session.id,
+      disabledGroupIds: [],
     },
     context,
   );

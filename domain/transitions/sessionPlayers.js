@@ -2,7 +2,7 @@
 import { removeWhere, updateById } from '../../utils/collections.js';
 import { assertLegal, checkLimit } from '../refusals.js';
 import { ratingSchema } from '../schemas.js';
-import { indexContacts } from '../selectors/contacts.js';
+import { getProfile } from '../selectors/contacts.js';
 import { selectCanRemovePlayer } from '../selectors/players.js';
 
 import { resolveEntries } from './contacts.js';
@@ -55,11 +55,16 @@ export function addPlayers(data, { entries, isAbsent = false }, context) {
 
 /**
  * Applies a sign-up list: adds `entries`, checks in `listedPlayerIds` who have not arrived (unless
- * `isAbsent`), and marks `unlistedPlayerIds` as not here yet.
+ * `isAbsent`), and marks `unlistedPlayerIds` as not here yet. An entry `{ playerId, rating }` sets
+ * the rating of a player who has no contact.
  */
 export function importPlayers(data, input, context) {
-  const { isAbsent = false, listedPlayerIds = [], unlistedPlayerIds = [] } = input;
-  const addition = addPlayers(data, input, context);
+  const { entries, isAbsent = false, listedPlayerIds = [], unlistedPlayerIds = [] } = input;
+  const ratedData = entries
+    .filter((entry) => entry.playerId)
+    .reduce((nextData, entry) => setPlayerRating(nextData, entry, context).data, data);
+  const newEntries = entries.filter((entry) => !entry.playerId);
+  const addition = addPlayers(ratedData, { entries: newEntries, isAbsent }, context);
   if (addition.refusal) {
     return addition;
   }
@@ -89,12 +94,14 @@ export function removePlayer(data, { playerId }, context) {
 
 /** Sets the rating of the player and, while it exists, of the player's contact. */
 export function setPlayerRating(data, { playerId, rating }, { contacts }) {
-  const { contactId } = getPlayer(data, playerId);
+  const player = getPlayer(data, playerId);
   assertLegal(ratingSchema.safeParse(rating).success, `rating=${rating} is not valid`);
+  const profile = getProfile(player, contacts);
+  if (profile.rating === rating) {
+    return { data, contacts };
+  }
   return {
     data: updatePlayers(data, [playerId], () => ({ rating })),
-    contacts: indexContacts(contacts).has(contactId)
-      ? updateById(contacts, contactId, { rating })
-      : contacts,
+    contacts: profile === player ? contacts : updateById(contacts, profile.id, { rating }),
   };
 }

@@ -3,6 +3,7 @@ import { sessionFormSchema, sessionSchema } from '../schemas.js';
 
 import { setCourts } from './courts.js';
 import { rebuildQueue } from './queueRebuild.js';
+import { getRecord } from './records.js';
 
 export function updateSession(data, changes) {
   const { success, data: session } = sessionSchema.safeParse({ ...data.session, ...changes });
@@ -39,6 +40,10 @@ export function setColumnCount(data, { columnCount }) {
 }
 
 export function disableGroup(data, { groupId }, context) {
+  getRecord(context.groups, groupId, 'group');
+  if (data.session.disabledGroupIds.includes(groupId)) {
+    return data;
+  }
   const disabledGroupIds = context.groups
     .map((group) => group.id)
     .filter((id) => id === groupId || data.session.disabledGroupIds.includes(id));
@@ -46,6 +51,9 @@ export function disableGroup(data, { groupId }, context) {
 }
 
 export function enableGroup(data, { groupId }, context) {
+  if (!data.session.disabledGroupIds.includes(groupId)) {
+    return data;
+  }
   const disabledGroupIds = data.session.disabledGroupIds.filter((id) => id !== groupId);
   return rebuildQueue(updateSession(data, { disabledGroupIds }), context);
 }

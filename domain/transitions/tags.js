@@ -22,7 +22,7 @@ function parseTagFields(data, { tagId, ...input }) {
 export function applyTag(data, { tagId, playerIds }) {
   getRecord(data.tags, tagId, 'tag');
   const taggedIds = selectTaggedPlayerIds(data, tagId);
-  const newLinks = playerIds
+  const newLinks = [...new Set(playerIds)]
     .filter((playerId) => !taggedIds.has(playerId))
     .map((playerId) => ({ sessionPlayerId: getPlayer(data, playerId).id, tagId }));
   return newLinks.length === 0 ? data : { ...data, playerTags: [...data.playerTags, ...newLinks] };

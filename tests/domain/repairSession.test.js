@@ -4,7 +4,7 @@ import { repairSession } from '../../domain/repairSession.js';
 import { SESSION_COLLECTION_SCHEMAS } from '../../domain/schemas.js';
 import { getPlayerIds, selectOnCourtMatches, selectQueue } from '../../domain/selectors/matches.js';
 import { findById } from '../../utils/collections.js';
-import { createTestSessionData, replaceFields } from '../storage/support/testData.js';
+import { createTestSessionData, replaceFields } from '../support/testData.js';
 
 const data = createTestSessionData('s1');
 const [, , onCourtMatch, queuedMatch] = data.matches;

@@ -1,3 +1,6 @@
+import { MAX_COUNTS, MAX_LENGTHS } from '../../constants/limits.js';
+import { createInMemoryStorage } from '../../dev/fakes/inMemoryStorage.js';
+import { createRange } from '../../utils/collections.js';
 import {
   createTestContacts,
   createTestGroup,
@@ -5,11 +8,8 @@ import {
   createTestSnapshot,
   EMPTY_SNAPSHOT,
   TYPICAL_SIZE,
-} from './support/testData.js';
-import { encodeSnapshot, loadEntries, loadRepository } from './support/testRepository.js';
-import { MAX_COUNTS, MAX_LENGTHS } from '../../constants/limits.js';
-import { createInMemoryStorage } from '../../dev/fakes/inMemoryStorage.js';
-import { createRange } from '../../utils/collections.js';
+} from '../support/testData.js';
+import { encodeSnapshot, loadEntries, loadRepository } from '../support/testRepository.js';
 
 /** Text of `length` code points that take 4 bytes each in UTF-8. */
 const createWidestText = (length) => '𠮷'.repeat(length);

@@ -1,6 +1,6 @@
-import { NIGHT_STEPS, runSteps } from './support/nightSteps.js';
-import { launchStore, relaunchStore } from './support/testStore.js';
 import { createRange } from '../../utils/collections.js';
+import { NIGHT_STEPS, runSteps } from '../support/nightSteps.js';
+import { launchStore, relaunchStore } from '../support/testStore.js';
 
 const APPLIED_FRACTIONS = [0, 0.5, 1];
 

@@ -1,7 +1,7 @@
 /** Hosts have data in format version 1, so its fixtures never change. */
 import { readFileSync } from 'node:fs';
 
-import { launchStore, relaunchStore } from './support/testStore.js';
+import { launchStore, relaunchStore } from '../support/testStore.js';
 
 const readFixture = (fileName) => readFileSync(`tests/fixtures/format-1/${fileName}`);
 

@@ -1,8 +1,8 @@
-import { createTestSnapshot, EMPTY_SNAPSHOT, replaceFields } from './support/testData.js';
-import { encodeSnapshot, loadEntries, loadRepository } from './support/testRepository.js';
 import { createInMemoryStorage } from '../../dev/fakes/inMemoryStorage.js';
 import { DEFAULT_PREFERENCES } from '../../domain/schemas.js';
 import { createRepository } from '../../storage/repository.js';
+import { createTestSnapshot, EMPTY_SNAPSHOT, replaceFields } from '../support/testData.js';
+import { encodeSnapshot, loadEntries, loadRepository } from '../support/testRepository.js';
 
 const savedSnapshot = createTestSnapshot();
 const savedData = savedSnapshot.sessions.get('s1');

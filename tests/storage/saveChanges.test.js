@@ -1,10 +1,10 @@
-import { createTestSnapshot, updateSessionData } from './support/testData.js';
+import { createTestSnapshot, updateSessionData } from '../support/testData.js';
 import {
   encodeSnapshot,
   loadEntries,
   loadRepository,
   readNextSnapshot,
-} from './support/testRepository.js';
+} from '../support/testRepository.js';
 
 const first = createTestSnapshot();
 const second = updateSessionData(first, 's1', { tags: [], playerTags: [] });

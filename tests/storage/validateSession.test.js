@@ -3,8 +3,8 @@ import {
   EMPTY_SNAPSHOT,
   replaceFields,
   updateSessionData,
-} from './support/testData.js';
-import { encodeSnapshot, loadEntries, readNextSnapshot } from './support/testRepository.js';
+} from '../support/testData.js';
+import { encodeSnapshot, loadEntries, readNextSnapshot } from '../support/testRepository.js';
 
 const savedSnapshot = createTestSnapshot();
 const savedData = savedSnapshot.sessions.get('s1');

@@ -1,14 +1,14 @@
 import { MAX_COUNTS } from '../../constants/limits.js';
 import { selectUndoHistory } from '../../store/state.js';
-import { NIGHT_STEPS, runSteps } from '../storage/support/nightSteps.js';
+import { NIGHT_STEPS, runSteps } from '../support/nightSteps.js';
 import {
   createTestContacts,
   createTestSnapshot,
   EMPTY_SNAPSHOT,
   START_TIME,
-} from '../storage/support/testData.js';
-import { encodeSnapshot } from '../storage/support/testRepository.js';
-import { launchStore, relaunchStore } from '../storage/support/testStore.js';
+} from '../support/testData.js';
+import { encodeSnapshot } from '../support/testRepository.js';
+import { launchStore, relaunchStore } from '../support/testStore.js';
 
 const storedSnapshot = createTestSnapshot(['s1', 's2']);
 const otherBackup = createTestSnapshot(['s2', 's3'], { playerCount: 12 });

@@ -1,7 +1,7 @@
 import { MAX_COUNTS } from '../../../constants/limits.js';
 import { mergeBackup, replaceWithBackup } from '../../../domain/backup/mergeBackup.js';
 import { createRange } from '../../../utils/collections.js';
-import { createTestSnapshot, EMPTY_SNAPSHOT } from '../../storage/support/testData.js';
+import { createTestSnapshot, EMPTY_SNAPSHOT } from '../../support/testData.js';
 
 const backup = createTestSnapshot(['s1', 's2']);
 const current = {

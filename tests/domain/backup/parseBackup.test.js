@@ -8,7 +8,7 @@ import {
   createTestSessionData,
   createTestSnapshot,
   START_TIME,
-} from '../../storage/support/testData.js';
+} from '../../support/testData.js';
 
 const snapshot = createTestSnapshot();
 const backupText = serializeBackup(snapshot, START_TIME);

@@ -1,10 +1,8 @@
 /** A club night from an empty app, then the actions that span sessions. Each step is one action. */
-import { createTestSnapshot } from './testData.js';
-import { selectOnCourtMatches } from '../../../domain/selectors/matches.js';
-import { createRange } from '../../../utils/collections.js';
+import { selectOnCourtMatches } from '../../domain/selectors/matches.js';
 
-const createEntries = (prefix, count) =>
-  createRange(count).map((index) => ({ name: `${prefix} ${index}`, rating: 1 + (index % 10) }));
+import { createTestSnapshot } from './testData.js';
+import { createEntries, createSessionForm } from './testSession.js';
 
 const getData = (app) => app.getState().openSession;
 const getSessionId = (app) => getData(app).session.id;
@@ -14,23 +12,14 @@ const getPlayerIds = (app) => getData(app).players.map((player) => player.id);
 
 /** Each entry is `[actionName, getInput(app)]`. */
 export const NIGHT_STEPS = [
-  ['importContacts', () => ({ entries: createEntries('Member', 9) })],
+  ['importContacts', () => ({ entries: createEntries(9, 'Member') })],
   [
     'saveGroup',
     (app) => ({ name: 'Pair', kind: 'fixedPartners', memberIds: getContactIds(app).slice(0, 2) }),
   ],
-  [
-    'createSession',
-    () => ({
-      name: '週二 Club Night',
-      sport: 'badminton',
-      date: '2026-03-03',
-      defaultType: 'doubles',
-      courts: [{ name: 'Court 1' }, { name: 'Court 2' }],
-    }),
-  ],
+  ['createSession', () => createSessionForm({ name: '週二 Club Night' })],
   ['addPlayers', (app) => ({ entries: getContactIds(app).map((contactId) => ({ contactId })) })],
-  ['addPlayers', () => ({ entries: createEntries('Newcomer', 4) })],
+  ['addPlayers', () => ({ entries: createEntries(4, 'Newcomer') })],
   ['createTag', (app) => ({ text: 'New', color: 'red', playerIds: getPlayerIds(app).slice(9) })],
   ['generateMatches', () => ({})],
   ['startAllCourts', () => ({})],

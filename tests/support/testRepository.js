@@ -1,6 +1,7 @@
+import { createInMemoryStorage } from '../../dev/fakes/inMemoryStorage.js';
+import { createRepository } from '../../storage/repository.js';
+
 import { EMPTY_SNAPSHOT } from './testData.js';
-import { createInMemoryStorage } from '../../../dev/fakes/inMemoryStorage.js';
-import { createRepository } from '../../../storage/repository.js';
 
 /** Launches a repository on `storage` and waits for the writes that loading causes. */
 export async function loadRepository(storage) {

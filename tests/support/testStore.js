@@ -1,9 +1,10 @@
+import { createFakeClock } from '../../dev/fakes/fakeClock.js';
+import { createFakeIdGenerator } from '../../dev/fakes/fakeIdGenerator.js';
+import { createInMemoryStorage } from '../../dev/fakes/inMemoryStorage.js';
+import { createAppStore } from '../../store/createAppStore.js';
+import { toSnapshot } from '../../store/state.js';
+
 import { START_TIME } from './testData.js';
-import { createFakeClock } from '../../../dev/fakes/fakeClock.js';
-import { createFakeIdGenerator } from '../../../dev/fakes/fakeIdGenerator.js';
-import { createInMemoryStorage } from '../../../dev/fakes/inMemoryStorage.js';
-import { createAppStore } from '../../../store/createAppStore.js';
-import { toSnapshot } from '../../../store/state.js';
 
 /** Launches the real store on a storage that holds `entries`. */
 export async function launchStore(entries = {}) {

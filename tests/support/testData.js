@@ -1,7 +1,7 @@
 /** Consistent records of any size, built without the store so that thousands are quick to make. */
-import { MS_PER_MINUTE } from '../../../constants/time.js';
-import { DEFAULT_PREFERENCES } from '../../../domain/schemas.js';
-import { createRange } from '../../../utils/collections.js';
+import { MS_PER_MINUTE } from '../../constants/time.js';
+import { DEFAULT_PREFERENCES } from '../../domain/schemas.js';
+import { createRange } from '../../utils/collections.js';
 
 export const START_TIME = Date.UTC(2026, 2, 3, 19);
 export const TYPICAL_SIZE = { playerCount: 30, courtCount: 4, finishedCount: 45, tagCount: 3 };
