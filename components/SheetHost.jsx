@@ -7,6 +7,8 @@ import { IsTopSheetContext } from '../context/SheetContext.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { useOverlayStore } from '../hooks/useAppStore.js';
 
+import DoubleTapGuard from './DoubleTapGuard.jsx';
+
 /**
  * Shows the topmost sheet over `children`. Sheets are ordinary views, not native modals, because
  * iOS cannot present a modal or the share sheet while another modal is closing.
@@ -39,6 +41,7 @@ export default function SheetHost({ children }) {
           })}
         </KeyboardAvoidingView>
       )}
+      <DoubleTapGuard key={sheets.at(-1)?.key ?? 'closed'} />
     </>
   );
 }

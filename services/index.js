@@ -1,4 +1,5 @@
 import appConfig from '../app.json' with { type: 'json' };
+
 import { createAppearance } from './appearance.js';
 import { createBackButton } from './backButton.js';
 import { createClipboard } from './clipboard.js';

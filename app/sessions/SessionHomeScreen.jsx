@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -56,7 +56,8 @@ function SessionPanes() {
 
   const defaultSideSegment = hasPlayers ? 'queue' : 'players';
   const segment = hasTwoPanes && chosenSegment === 'courts' ? defaultSideSegment : chosenSegment;
-  const Pane = PANES[segment];
+  // The tapped segment lights up at once, and its pane renders without blocking the next frame.
+  const Pane = PANES[useDeferredValue(segment)];
   return (
     <View style={[tw`flex-1`, isSideBySide && tw`flex-row`]}>
       {hasTwoPanes && (

@@ -1,8 +1,7 @@
-import { FlatList } from 'react-native';
-
 import Button from '../../components/Button.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
 import IconButton from '../../components/IconButton.jsx';
+import List from '../../components/List.jsx';
 import Screen from '../../components/Screen.jsx';
 import ScreenHeader from '../../components/ScreenHeader.jsx';
 import SectionTitle from '../../components/SectionTitle.jsx';
@@ -86,7 +85,7 @@ export default function SessionListScreen({ navigation }) {
           <Button icon="add" label={t('sessions.create')} onPress={openNewSessionEditor} />
         </EmptyState>
       ) : (
-        <FlatList
+        <List
           data={items}
           keyExtractor={(item) => item.id}
           contentContainerStyle={[tw`gap-3 px-4 pt-4`, { paddingBottom }]}

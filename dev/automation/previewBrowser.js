@@ -20,13 +20,16 @@ export const VIEWPORTS = {
 };
 
 /** Serves the output of `npm run build:preview` on loopback and starts the Chromium on PATH. */
-export async function startPreviewBrowser() {
+export async function startPreviewBrowser(launchOptions) {
   const server = createServer((request, response) =>
     serveHandler(request, response, { public: PREVIEW_DIRECTORY }),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const origin = `http://127.0.0.1:${server.address().port}`;
-  const browser = await chromium.launch({ executablePath: await which('chromium') });
+  const browser = await chromium.launch({
+    executablePath: await which('chromium'),
+    ...launchOptions,
+  });
 
   /** Opens the app with empty browser storage. `query` holds `scenario`, `appearance` and `locale`. */
   async function openApp({ viewport = VIEWPORTS.phone, contextOptions, ...query } = {}) {

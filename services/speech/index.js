@@ -3,6 +3,7 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import { ignoreFailure } from '../ignoreFailure.js';
+
 import { findBestVoice } from './voices.js';
 
 /** Android answers only once its speech engine has started, and may never answer. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
@@ -7,6 +7,7 @@ import { searchByName } from '../../../domain/selectors/contacts.js';
 import { useAppStore } from '../../../hooks/useAppStore.js';
 import { toggleItem } from '../../../utils/collections.js';
 import Button from '../../Button.jsx';
+import List from '../../List.jsx';
 import ListMessage from '../../ListMessage.jsx';
 import SearchField from '../../SearchField.jsx';
 
@@ -34,11 +35,9 @@ export default function ContactPicker({
   const canClear = unselectedIds.length === 0 && selectedIds.length > 0;
 
   return (
-    <FlatList
+    <List
       data={contacts}
       keyExtractor={(contact) => contact.id}
-      initialNumToRender={14}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={tw`px-5`}
       ListHeaderComponent={
         <View style={tw`gap-2 pb-1`}>

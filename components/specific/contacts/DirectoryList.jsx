@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
@@ -8,6 +7,7 @@ import { useTabBarClearance } from '../../../hooks/useTabBarClearance.js';
 import Avatar from '../../Avatar.jsx';
 import Card from '../../Card.jsx';
 import Icon from '../../Icon.jsx';
+import List from '../../List.jsx';
 import ListMessage from '../../ListMessage.jsx';
 import ListRow from '../../ListRow.jsx';
 import SearchField from '../../SearchField.jsx';
@@ -26,11 +26,9 @@ export default function DirectoryList({ records, searchLabel, icon, formatRecord
         onChangeText={setQuery}
         style={tw`mx-4 my-3`}
       />
-      <FlatList
+      <List
         data={searchByName(records, query)}
         keyExtractor={(record) => record.id}
-        initialNumToRender={14}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[tw`gap-2 px-4`, { paddingBottom }]}
         ListEmptyComponent={<ListMessage message={t('contacts.noResults')} />}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
@@ -8,6 +8,7 @@ import { formatGroupDetail } from '../../../domain/text/groupText.js';
 import { useAppStore } from '../../../hooks/useAppStore.js';
 import { toggleItem } from '../../../utils/collections.js';
 import Avatar from '../../Avatar.jsx';
+import List from '../../List.jsx';
 import ListMessage from '../../ListMessage.jsx';
 import ListRow from '../../ListRow.jsx';
 
@@ -57,7 +58,7 @@ export default function GroupPicker({ selectedIds, joinedIds, onChange }) {
   }
 
   return (
-    <FlatList
+    <List
       data={searchByName(groups, '')}
       keyExtractor={(group) => group.id}
       renderItem={renderGroup}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { HALF_COURT_LINES } from '../../../constants/courtLines.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
@@ -9,39 +9,42 @@ const STATE_TOKENS = {
   free: { fill: 'accentSurface', line: 'freeCourtLine', net: 'freeCourtLine' },
   unavailable: { fill: 'surfaceMuted', line: 'closedCourtLine', net: 'closedCourtLine' },
 };
-const MARGIN_PERCENT = 4.5;
+const MARGIN = 8;
+const NET_MARGIN = 3;
 
-function toCoordinate(playingAreaPercent) {
-  return `${MARGIN_PERCENT + (playingAreaPercent * (100 - 2 * MARGIN_PERCENT)) / 100}%`;
+/** All markings as one path, because each SVG element is a native view. */
+function createMarkingsPath(sport, { width, height }) {
+  const toPoint = (x, y) =>
+    `${MARGIN + (x * (width - 2 * MARGIN)) / 100} ${MARGIN + (y * (height - 2 * MARGIN)) / 100}`;
+  return HALF_COURT_LINES[sport]
+    .map(
+      ([x1, y1, x2, y2]) =>
+        `M${toPoint(x1, y1)}L${toPoint(x2, y2)}M${toPoint(x1, 100 - y1)}L${toPoint(x2, 100 - y2)}`,
+    )
+    .join('');
 }
 
-/** A court of `sport` seen from above, filling its parent, with `children` over it. */
-export default function CourtDrawing({ sport, state, children }) {
+/** A court of `sport` seen from above, drawn for `size` and stretched to its parent, under `children`. */
+export default function CourtDrawing({ sport, state, size, children }) {
   const { tw, colors } = useTheme();
   const { fill, line, net } = STATE_TOKENS[state];
-  const lines = HALF_COURT_LINES[sport].flatMap(([x1, y1, x2, y2]) => [
-    [x1, y1, x2, y2],
-    [x1, 100 - y1, x2, 100 - y2],
-  ]);
+  const { width, height } = size;
   return (
-    <View style={tw.style(`grow rounded-xl overflow-hidden bg-${fill}`)}>
+    <View style={tw.style(`grow rounded-xl bg-${fill}`)}>
       <View aria-hidden style={tw`absolute inset-0`}>
-        <Svg width="100%" height="100%">
-          {lines.map((points, index) => {
-            const [x1, y1, x2, y2] = points.map(toCoordinate);
-            return (
-              <Line
-                key={index}
-                x1={x1}
-                y1={y1}
-                x2={x2}
-                y2={y2}
-                stroke={colors[line]}
-                strokeWidth={1.25}
-              />
-            );
-          })}
-          <Line x1="2%" y1="50%" x2="98%" y2="50%" stroke={colors[net]} strokeWidth={2.5} />
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${width} ${height}`}
+          preserveAspectRatio="none"
+          fill="none"
+        >
+          <Path d={createMarkingsPath(sport, size)} stroke={colors[line]} strokeWidth={1.25} />
+          <Path
+            d={`M${NET_MARGIN} ${height / 2}H${width - NET_MARGIN}`}
+            stroke={colors[net]}
+            strokeWidth={2.5}
+          />
         </Svg>
       </View>
       {children}

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { MAX_FONT_SCALE, MIN_COURT_TILE_WIDTH } from '../../../constants/layout.js';
@@ -10,6 +11,8 @@ import CourtTile from './CourtTile.jsx';
 
 const GAP = 10;
 const PADDING = { horizontal: 16, minHorizontal: 6, vertical: 12 };
+/** Further tiles follow in a background render, so that a large hall opens as fast as a small one. */
+const INITIAL_TILE_COUNT = 6;
 const MAX_TILE_WIDTH = 380;
 const MIN_TILE_HEIGHT = 200;
 const MAX_ASPECT_RATIO = 1.9;
@@ -38,6 +41,7 @@ export default function CourtGrid() {
   const [viewport, updateViewport] = useLayoutSize(windowSize);
   const courtIds = useSession((data) => data.courts.map((court) => court.id));
   const columnCount = useSession(selectColumnCount);
+  const tileCount = useDeferredValue(courtIds.length, INITIAL_TILE_COUNT);
   const rowCount = Math.ceil(courtIds.length / columnCount);
   const tile = computeTileSize(viewport, columnCount, rowCount, windowSize.fontScale);
   // One spare point keeps rounding from wrapping the last column.
@@ -57,7 +61,7 @@ export default function CourtGrid() {
         ]}
       >
         <View style={[tw`flex-row flex-wrap`, { gap: GAP, width: gridWidth }]}>
-          {courtIds.map((courtId) => (
+          {courtIds.slice(0, tileCount).map((courtId) => (
             <CourtTile key={courtId} courtId={courtId} width={tile.width} height={tile.height} />
           ))}
         </View>

@@ -34,6 +34,11 @@ export default function CourtTile({ courtId, width, height }) {
   const matchId = match?.id;
   const canStart = court.state === 'free' && !isReadOnly;
 
+  const courtSize = {
+    width: width - 2 * COURT_INSET,
+    height: height - HEADER_HEIGHT - COURT_INSET - 1,
+  };
+
   function openMenu() {
     const askToEndMatch = () => replaceSheet(<FinishSheet matchId={matchId} isClosingCourt />);
     openSheet(<CourtMenuSheet courtId={courtId} onCloseInPlay={askToEndMatch} />);
@@ -90,16 +95,13 @@ export default function CourtTile({ courtId, width, height }) {
         onPress={runMainAction}
         style={tw`grow px-1.5 pb-1.5`}
       >
-        <CourtDrawing sport={sport} state={court.state}>
+        <CourtDrawing sport={sport} state={court.state} size={courtSize}>
           {match ? (
             <CourtTeams
               key={match.id}
               namesA={namesA}
               namesB={namesB}
-              size={{
-                width: width - 2 * COURT_INSET,
-                height: height - HEADER_HEIGHT - COURT_INSET - 1,
-              }}
+              size={courtSize}
               maxFontSize={Math.min(MAX_NAME_FONT_SIZE, width / WIDTH_PER_FONT_POINT)}
             />
           ) : (

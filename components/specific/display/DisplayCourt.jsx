@@ -33,7 +33,7 @@ export default function DisplayCourt({ courtId, cell }) {
           </AppText>
           {match && <MatchTimer key={match.id} startedAt={match.startedAt} style={headerText} />}
         </View>
-        <CourtDrawing sport={sport} state={court.state}>
+        <CourtDrawing sport={sport} state={court.state} size={size}>
           {match ? (
             <CourtTeams
               key={match.id}

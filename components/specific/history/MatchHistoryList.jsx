@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 
 import { FLOATING_BAR_CLEARANCE } from '../../../constants/layout.js';
 import { useOverlays } from '../../../context/AppContext.js';
@@ -11,6 +10,7 @@ import AppText from '../../AppText.jsx';
 import Button from '../../Button.jsx';
 import ButtonRow from '../../ButtonRow.jsx';
 import EmptyState from '../../EmptyState.jsx';
+import List from '../../List.jsx';
 import ListMessage from '../../ListMessage.jsx';
 
 import HistoryItem from './HistoryItem.jsx';
@@ -35,7 +35,7 @@ export default function MatchHistoryList() {
 
   const matches = playerName ? history.filter((match) => hasPlayer(match, playerId)) : history;
   return (
-    <FlatList
+    <List
       data={matches}
       keyExtractor={(match) => match.id}
       renderItem={({ item }) => <HistoryItem match={item} />}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 
 import { useOverlays } from '../../../context/AppContext.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
@@ -9,6 +8,7 @@ import { selectPlayerNames } from '../../../domain/selectors/players.js';
 import { useSession } from '../../../hooks/useAppStore.js';
 import BottomSheet from '../../BottomSheet.jsx';
 import ChoiceRow from '../../ChoiceRow.jsx';
+import List from '../../List.jsx';
 import SearchField from '../../SearchField.jsx';
 
 /** `onSelect` receives a player id, or null for everyone. */
@@ -33,10 +33,9 @@ export default function PlayerFilterSheet({ playerId, onSelect }) {
         onChangeText={setQuery}
         style={tw`mx-5 mb-1`}
       />
-      <FlatList
+      <List
         data={[{ id: null, name: t('history.everyone') }, ...searchByName(players, query)]}
         keyExtractor={({ id }) => String(id)}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`px-5`}
         renderItem={({ item: { id, name } }) => (
           <ChoiceRow

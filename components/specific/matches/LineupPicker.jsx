@@ -1,9 +1,10 @@
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
 import { isComplete, toLineup, togglePlayer } from '../../../domain/lineupSlots.js';
 import { useFrozenRotationContext } from '../../../hooks/useRotationContext.js';
+import List from '../../List.jsx';
 import ListMessage from '../../ListMessage.jsx';
 
 import CandidateRow from './CandidateRow.jsx';
@@ -17,7 +18,7 @@ export default function LineupPicker({ players, slots, onChange }) {
   const { teamA, teamB } = toLineup(slots);
   const toggleSlot = (playerId) => onChange(togglePlayer(slots, playerId));
   return (
-    <FlatList
+    <List
       data={players}
       extraData={slots}
       keyExtractor={(player) => player.id}

@@ -1,5 +1,3 @@
-import { FlatList } from 'react-native';
-
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
 import { selectSwapOptions } from '../../../domain/selectors/swaps.js';
@@ -10,6 +8,7 @@ import { useSessionActions } from '../../../hooks/useSessionActions.js';
 import { findById } from '../../../utils/collections.js';
 import Badge from '../../Badge.jsx';
 import BottomSheet from '../../BottomSheet.jsx';
+import List from '../../List.jsx';
 import SectionTitle from '../../SectionTitle.jsx';
 
 import CandidateRow from './CandidateRow.jsx';
@@ -59,11 +58,7 @@ export default function SubstituteSheet({ matchId, playerId }) {
 
   return (
     <BottomSheet hasList title={t('swap.swapPlayer', { name })} subtitle={t('swap.keepsWait')}>
-      <FlatList
-        data={toListItems(options)}
-        renderItem={renderItem}
-        contentContainerStyle={tw`px-5`}
-      />
+      <List data={toListItems(options)} renderItem={renderItem} contentContainerStyle={tw`px-5`} />
     </BottomSheet>
   );
 }

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { useDeferredValue, useState } from 'react';
 
 import { FLOATING_BAR_CLEARANCE } from '../../../constants/layout.js';
 import { useOverlays } from '../../../context/AppContext.js';
@@ -14,6 +13,7 @@ import { useIsReadOnly, useSession } from '../../../hooks/useAppStore.js';
 import { toggleItem } from '../../../utils/collections.js';
 import Button from '../../Button.jsx';
 import EmptyState from '../../EmptyState.jsx';
+import List from '../../List.jsx';
 import ListMessage from '../../ListMessage.jsx';
 import ImportButtons from '../roster/ImportButtons.jsx';
 
@@ -61,6 +61,8 @@ function PlayerList() {
     selectListedPlayerIds(data, { filterId, query }, contacts),
   );
   const isSelecting = selectedIds.length > 0 && !isReadOnly;
+  // Entering a selection changes what every row does, which need not delay the tapped row.
+  const isRowSelectionOn = useDeferredValue(isSelecting);
   const toggleSelection = (playerId) => setTappedIds((ids) => toggleItem(ids, playerId));
 
   return (
@@ -71,18 +73,16 @@ function PlayerList() {
         query={query}
         onQueryChange={setQuery}
       />
-      <FlatList
+      <List
         data={playerIds}
         keyExtractor={(playerId) => playerId}
-        initialNumToRender={14}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[tw`gap-2 px-4`, { paddingBottom: FLOATING_BAR_CLEARANCE }]}
         ListEmptyComponent={<ListMessage message={t('players.noResults')} />}
         renderItem={({ item: playerId }) => (
           <PlayerRow
             playerId={playerId}
             isSelected={isSelecting && selectedIds.includes(playerId)}
-            isSelecting={isSelecting}
+            isSelecting={isRowSelectionOn}
             onToggle={toggleSelection}
           />
         )}

@@ -11,15 +11,16 @@ export function useWithdrawal(onDone) {
   const { openSheet } = useOverlays();
   const { runAndCloseSheets } = useSessionActions();
 
-  function withdrawPlayers(actionName, playerIds, resolution) {
-    const { refusal } = runAndCloseSheets(actionName, { playerIds, resolution });
+  return function withdrawPlayers(actionName, playerIds) {
+    const { refusal } = runAndCloseSheets(actionName, { playerIds });
+    const resolveConflict = (resolution) => {
+      runAndCloseSheets(actionName, { playerIds, resolution });
+      onDone?.();
+    };
     if (refusal?.code === 'lockedMatch') {
-      const onResolve = (choice) => withdrawPlayers(actionName, playerIds, choice);
-      openSheet(<LockedMatchSheet conflict={refusal} onResolve={onResolve} />);
+      openSheet(<LockedMatchSheet conflict={refusal} onResolve={resolveConflict} />);
     } else {
       onDone?.();
     }
-  }
-
-  return withdrawPlayers;
+  };
 }

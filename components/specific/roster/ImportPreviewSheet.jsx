@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useOverlays } from '../../../context/AppContext.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
@@ -11,6 +11,7 @@ import { useSessionActions } from '../../../hooks/useSessionActions.js';
 import BottomSheet from '../../BottomSheet.jsx';
 import Button from '../../Button.jsx';
 import ChoiceRow from '../../ChoiceRow.jsx';
+import List from '../../List.jsx';
 import Notice from '../../Notice.jsx';
 import SectionTitle from '../../SectionTitle.jsx';
 
@@ -130,7 +131,7 @@ export default function ImportPreviewSheet({
       headerAction={headerAction}
       footer={footer}
     >
-      <FlatList
+      <List
         data={skippedLines.length > 0 ? [...rows, SKIPPED_TITLE_ITEM, ...skippedLines] : rows}
         keyExtractor={(item) => item.key ?? `skipped:${item.lineNumber}`}
         initialNumToRender={20}

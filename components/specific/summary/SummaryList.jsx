@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
+import List from '../../List.jsx';
 import SegmentedControl from '../../SegmentedControl.jsx';
 
 import { CourtUseHeader, CourtUseRow } from './CourtUseRow.jsx';
@@ -30,7 +31,7 @@ export default function SummaryList({ summary }) {
   const { Header, Row, getRows } = VIEWS[view];
   const cardStyle = tw`px-4 border-border bg-surface border-l border-r`;
   return (
-    <FlatList
+    <List
       data={getRows(summary)}
       keyExtractor={(row) => row.id}
       initialNumToRender={30}
