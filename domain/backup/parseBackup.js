@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
-import { MAX_BACKUP_BYTES, MAX_COUNTS } from '../../constants/limits.js';
+import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES, MAX_COUNTS } from '../../constants/limits.js';
 import { indexById } from '../../utils/collections.js';
 import { createRefusal } from '../refusals.js';
 import { repairSession } from '../repairSession.js';
@@ -12,10 +12,10 @@ import {
   SESSION_COLLECTION_SCHEMAS,
   sessionSchema,
 } from '../schemas.js';
+
 import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION } from './serializeBackup.js';
 import { yieldToEventLoop } from './yieldToEventLoop.js';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
 /** Leaves room for the whitespace of a file that an editor has reformatted. */
 const SIGNATURE_SEARCH_LENGTH = 100;
@@ -51,8 +51,7 @@ function createInvalidRefusal(pathSegments) {
   return createRefusal('backupInvalid', { path: pathSegments.join('.') });
 }
 
-function parseJsonFile(bytes) {
-  const text = legacyHookDecode(bytes, 'utf-8');
+function parseJsonFile(text) {
   try {
     return { file: JSON.parse(text) };
   } catch {
@@ -133,7 +132,9 @@ export async function parseBackup(bytes) {
   if (bytes.length > MAX_BACKUP_BYTES) {
     return createRefusal('fileTooLarge', { maxMegabytes: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE });
   }
-  const { file, refusal } = parseJsonFile(bytes);
+  const text = legacyHookDecode(bytes, 'utf-8');
+  await yieldToEventLoop();
+  const { file, refusal } = parseJsonFile(text);
   if (refusal) {
     return { refusal };
   }

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { MAX_BACKUP_BYTES, MAX_COUNTS } from '../../../constants/limits.js';
 import { parseBackup } from '../../../domain/backup/parseBackup.js';
 import { serializeBackup } from '../../../domain/backup/serializeBackup.js';
+import { createRange } from '../../../utils/collections.js';
 import {
   createTestContacts,
   createTestSessionData,
@@ -11,7 +12,13 @@ import {
 } from '../../support/testData.js';
 
 const snapshot = createTestSnapshot();
-const backupText = serializeBackup(snapshot, START_TIME);
+const backupText = JSON.stringify({
+  format: 'rallyrota-backup',
+  formatVersion: 1,
+  createdAt: START_TIME,
+  ...snapshot,
+  sessions: [...snapshot.sessions.values()],
+});
 const formattedText = JSON.stringify(JSON.parse(backupText), null, 2).replaceAll('\n', '\r\n');
 
 const parseText = (text, encoding = 'utf8') =>
@@ -22,6 +29,16 @@ function parseEditedBackup(editFile) {
   editFile(file);
   return parseText(JSON.stringify(file));
 }
+
+it('is given the documented format by serializeBackup', async () => {
+  expect(await serializeBackup(snapshot, START_TIME)).toBe(backupText);
+});
+
+it.each([0, 45])('reads back a backup of %i sessions', async (sessionCount) => {
+  const backup = createTestSnapshot(createRange(sessionCount).map((index) => `s${index}`));
+  const result = await parseText(await serializeBackup(backup, START_TIME));
+  expect(result.backup).toEqual(backup);
+});
 
 it.each([
   ['as written', backupText, 'utf8'],
