@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { Text } from 'react-native';
 
-import { FONT_FAMILY, MAX_FONT_SCALE } from '../constants/layout.js';
+import { FONT_FAMILY } from '../constants/layout.js';
+import { MaxFontScaleContext } from '../context/TextScaleContext.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 
 const VARIANTS = {
@@ -34,9 +36,10 @@ export default function AppText({
   ...textProps
 }) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         { fontFamily: FONT_FAMILY, color: colors[color] },
         VARIANTS[variant],

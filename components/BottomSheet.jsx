@@ -1,5 +1,6 @@
 import { use, useEffect, useState } from 'react';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +14,9 @@ import AppText from './AppText.jsx';
 import Button from './Button.jsx';
 import IconButton from './IconButton.jsx';
 import Notice from './Notice.jsx';
+
+/** With less height than this above the keyboard, the header and footer give way to the inputs. */
+const MIN_FRAME_HEIGHT = 380;
 
 /**
  * The frame of a sheet that `openSheet` shows. Its content scrolls above a fixed `footer`; with
@@ -34,6 +38,9 @@ export default function BottomSheet({
   const { closeSheet } = useOverlays();
   const insets = useSafeAreaInsets();
   const isTopSheet = use(IsTopSheetContext);
+  const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const isCramped = keyboardHeight > 0 && height - keyboardHeight < MIN_FRAME_HEIGHT;
   const slideInStyle = useSlideIn();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -65,11 +72,12 @@ export default function BottomSheet({
         style={[
           tw`shrink w-full max-w-140 self-center rounded-t-3xl bg-surface`,
           hasList && tw`grow max-h-220`,
+          isCramped && tw`pt-2`,
           { paddingBottom: Math.max(insets.bottom, 12) },
           slideInStyle,
         ]}
       >
-        <View style={tw`flex-row items-center gap-2 px-5 pt-4 pb-2`}>
+        <View style={isCramped ? tw`hidden` : tw`flex-row items-center gap-2 px-5 pt-4 pb-2`}>
           <View style={tw`flex-1`}>
             <AppText role="heading" variant="heading" numberOfLines={2}>
               {title}
@@ -106,7 +114,7 @@ export default function BottomSheet({
             {children}
           </ScrollView>
         )}
-        {footer && (
+        {footer && !isCramped && (
           <View style={[tw`gap-1 px-5 pt-3`, hasList && tw`border-t border-border`]}>{footer}</View>
         )}
       </Animated.View>

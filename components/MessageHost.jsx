@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from '../hooks/useAppStore.js';
@@ -22,21 +23,22 @@ const styles = StyleSheet.create({
   besideCloseButton: { width: '100%', maxWidth: 520, paddingRight: 56, pointerEvents: 'box-none' },
 });
 
-/** Shows the banner at the top, and the toast under the thumb unless a sheet is there. */
+/** Shows the banner at the top, and the toast under the thumb unless a sheet or the keyboard is there. */
 export default function MessageHost() {
   const insets = useSafeAreaInsets();
   const toast = useOverlayStore((state) => state.toast);
   const announcement = useOverlayStore((state) => state.announcement);
   const hasSheet = useOverlayStore((state) => state.sheets.length > 0);
+  const isBottomCovered = useKeyboardState((keyboard) => keyboard.isVisible) || hasSheet;
   const toastElement = toast && <Toast key={toast.key} toast={toast} />;
   return (
     <>
       <View style={[styles.layer, { top: insets.top + 6 }]}>
         {announcement && <AnnouncementBanner key={announcement.key} lines={announcement.lines} />}
-        {hasSheet && toast && <View style={styles.besideCloseButton}>{toastElement}</View>}
+        {isBottomCovered && toast && <View style={styles.besideCloseButton}>{toastElement}</View>}
       </View>
       <View style={[styles.layer, { bottom: Math.max(insets.bottom, 12) + TOAST_BOTTOM_OFFSET }]}>
-        {!hasSheet && toastElement}
+        {!isBottomCovered && toastElement}
       </View>
     </>
   );

@@ -18,15 +18,18 @@ export function useImportPreview(roster, target) {
   const [draftRows, setDraftRows] = useState(() =>
     roster.players.map((player, index) => createPreviewRow(player, `player:${index}`, data)),
   );
+  const [hasEdits, setHasEdits] = useState(false);
   const rows = resolvePreviewRows(draftRows, data, contacts);
 
   function updateRow(key, changes) {
+    setHasEdits(true);
     setDraftRows((current) =>
       current.map((row) => (row.key === key ? { ...row, ...changes } : row)),
     );
   }
 
   function addSkippedLine(line) {
+    setHasEdits(true);
     setSkippedLines(skippedLines.filter((other) => other !== line));
     setDraftRows([...draftRows, createRowFromSkippedLine(line, `line:${line.lineNumber}`, data)]);
   }
@@ -34,6 +37,7 @@ export function useImportPreview(roster, target) {
   return {
     rows,
     skippedLines,
+    hasEdits,
     updateRow,
     addSkippedLine,
     plan: createImportPlan(rows, data),

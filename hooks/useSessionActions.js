@@ -33,7 +33,10 @@ export function useSessionActions() {
   function undo() {
     const { step } = attemptAction(store.actions.undo);
     if (step) {
-      cancelAnnouncement();
+      const hasStartedMatch = findArrivingMatches(step.before, step.after).length > 0;
+      if (hasStartedMatch || step.actionName === 'announceNextMatch') {
+        cancelAnnouncement();
+      }
       showToast({ message: t('undo.undone', { action: formatStep(step) }) });
     }
   }

@@ -29,7 +29,7 @@ const VARIANTS = {
   'largeText-light-en': { viewport: VIEWPORTS.phone, hasLargeText: true },
 };
 
-/** Runs in the page: the proxy for the system's 200% text size. Icons do not scale. */
+/** Runs in the page: the proxy for the system's 200% text size. Icons and Display do not scale. */
 function doubleTextSizes() {
   const elements = [...document.querySelectorAll('div[dir], h1, input, textarea')];
   const sizes = elements.map((element) => {
@@ -37,7 +37,7 @@ function doubleTextSizes() {
     return { element, fontFamily, fontSize, lineHeight };
   });
   for (const { element, fontFamily, fontSize, lineHeight } of sizes) {
-    if (fontFamily.includes('Inter')) {
+    if (fontFamily.includes('Inter') && !element.closest('[data-testid=fixed-text-size]')) {
       element.style.fontSize = `${2 * parseFloat(fontSize)}px`;
       element.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
     }

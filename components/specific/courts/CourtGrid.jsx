@@ -1,7 +1,8 @@
 import { useDeferredValue } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { MAX_FONT_SCALE, MIN_COURT_TILE_WIDTH } from '../../../constants/layout.js';
+import { MIN_COURT_TILE_WIDTH } from '../../../constants/layout.js';
+import { useFontScale } from '../../../context/TextScaleContext.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { selectColumnCount } from '../../../domain/selectors/sessions.js';
 import { useSession } from '../../../hooks/useAppStore.js';
@@ -25,7 +26,7 @@ function clamp(value, min, max) {
 
 /** Tiles share the viewport where they can, and keep their minimum size where they cannot. */
 function computeTileSize(viewport, columnCount, rowCount, fontScale) {
-  const minSizeScale = (1 + Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)) / 2;
+  const minSizeScale = (1 + fontScale) / 2;
   const sharedWidth = (viewport.width - 2 * PADDING.horizontal + GAP) / columnCount - GAP;
   const sharedHeight =
     (viewport.height - 2 * PADDING.vertical - TOAST_CLEARANCE + GAP) / rowCount - GAP;
@@ -38,12 +39,13 @@ function computeTileSize(viewport, columnCount, rowCount, fontScale) {
 export default function CourtGrid() {
   const { tw } = useTheme();
   const windowSize = useWindowDimensions();
+  const fontScale = useFontScale();
   const [viewport, updateViewport] = useLayoutSize(windowSize);
   const courtIds = useSession((data) => data.courts.map((court) => court.id));
   const columnCount = useSession(selectColumnCount);
   const tileCount = useDeferredValue(courtIds.length, INITIAL_TILE_COUNT);
   const rowCount = Math.ceil(courtIds.length / columnCount);
-  const tile = computeTileSize(viewport, columnCount, rowCount, windowSize.fontScale);
+  const tile = computeTileSize(viewport, columnCount, rowCount, fontScale);
   // One spare point keeps rounding from wrapping the last column.
   const gridWidth = columnCount * (tile.width + GAP) - GAP + 1;
   // On a narrow phone the margins give way before the grid starts to scroll.

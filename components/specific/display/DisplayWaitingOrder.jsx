@@ -26,7 +26,6 @@ export default function DisplayWaitingOrder({ minFontSize }) {
   );
   const pageSize = rowCount * columnCount;
   const firstIndex = usePageIndex(Math.ceil(names.length / pageSize)) * pageSize;
-  const textProps = { numberOfLines: 1, allowFontScaling: false };
   return (
     <View style={tw`flex-1 gap-1.5 px-4 py-3 rounded-2xl bg-headerTile`}>
       <AppText role="heading" variant="overline" color="onHeaderMuted">
@@ -52,7 +51,7 @@ export default function DisplayWaitingOrder({ minFontSize }) {
                   tw`text-right`,
                   { minWidth: 1.1 * fontSize, fontSize: 0.8 * fontSize, lineHeight },
                 ]}
-                {...textProps}
+                numberOfLines={1}
               >
                 {firstIndex + index + 1}
               </AppText>
@@ -60,7 +59,7 @@ export default function DisplayWaitingOrder({ minFontSize }) {
                 variant="name"
                 color="onHeader"
                 style={[tw`flex-1`, { fontSize, lineHeight }]}
-                {...textProps}
+                numberOfLines={1}
               >
                 {name}
               </AppText>

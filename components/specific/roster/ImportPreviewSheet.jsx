@@ -28,6 +28,7 @@ export default function ImportPreviewSheet({
   subtitle,
   notice,
   isBlocked,
+  hasTypedText,
   headerAction,
 }) {
   const { tw } = useTheme();
@@ -129,6 +130,7 @@ export default function ImportPreviewSheet({
         subtitle,
       ])}
       headerAction={headerAction}
+      hasUnsavedInput={hasTypedText || preview.hasEdits}
       footer={footer}
     >
       <List

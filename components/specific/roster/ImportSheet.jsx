@@ -39,6 +39,7 @@ export default function ImportSheet({ target, initialImport }) {
       target={target}
       roster={roster}
       subtitle={file?.name}
+      hasTypedText={text !== initialImport.text}
       isBlocked={hasUndecodableText && encoding === undefined}
       notice={
         initialImport.hasUndecodableText && (
