@@ -139,13 +139,13 @@ describe('the timer', () => {
 
   it('turns amber at 1.5 times the default match length', async () => {
     const services = await renderSession({ seed: startFirstCourt });
-    const getColor = () => StyleSheet.flatten(getTimer().props.style).color;
+    const getTimerColor = () => StyleSheet.flatten(getTimer().props.style).color;
 
     await advanceMinutes(services, 22);
-    expect(getColor()).not.toBe(PALETTES.light.warning);
+    expect(getTimerColor()).not.toBe(PALETTES.light.warning);
     await advanceMinutes(services, 0.5);
 
-    expect(getColor()).toBe(PALETTES.light.warning);
+    expect(getTimerColor()).toBe(PALETTES.light.warning);
   });
 
   it('catches up as soon as the app returns to the foreground', async () => {
