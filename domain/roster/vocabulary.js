@@ -26,7 +26,7 @@ export const HEADING_TERMS = {
 /** Keywords that are too common to count anywhere but in a heading with no other words. */
 export const SHORT_HEADING_TERMS = {
   waitlisted: `waiting, wl, subs?, maybes?, tentative, interested, unanswered, invited, pending,
-    not responded, no (?:response|reply), unconfirmed, not sure, 待定, 未定, 待確認, 未回覆`,
+    requested, not responded, no (?:response|reply), unconfirmed, not sure, 待定, 未定, 待確認, 未回覆`,
   absent: `out, no, away, injured, cancell?ed, cancellations, 已?取消`,
   confirmed: `in, yes, paid, unpaid, 報名, 接龍`,
 };

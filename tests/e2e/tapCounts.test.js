@@ -62,6 +62,17 @@ test('undoing a turnover takes 1 tap', async (context) => {
   assert.equal(await getCourtLineup(driver), expectedLineup);
 });
 
+test('a double tap on "Finish and start next" is one action', async (context) => {
+  const driver = await openSession(context, 'club-night');
+  await driver.tap('Court 1');
+
+  await driver.findControl('Finish and start next').dblclick();
+
+  await driver.tap('Undo');
+  await driver.page.getByText('Undone: Finished, next match on · Court 1').waitFor();
+  assert.equal(await driver.page.getByRole('dialog').count(), 0);
+});
+
 /** Taps the first player and then the best substitute. Returns `lineup` as it should then be. */
 async function swapFirstPlayer(driver, lineup) {
   const [name] = lineup.split(' and ');
