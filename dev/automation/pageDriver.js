@@ -22,8 +22,8 @@ export function createPageDriver(page, locale) {
     return locators.reduce((union, locator) => union.or(locator)).first();
   }
 
-  async function tap(name, clickOptions) {
-    await findControl(name).click(clickOptions);
+  async function tap(name) {
+    await findControl(name).click();
     tapCount += 1;
   }
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useTranslation } from '../../../context/TranslationContext.jsx';
@@ -18,15 +18,16 @@ export default function TeamResultCard({ side, playerIds, form }) {
   const scoreField = `score${side}`;
   const hasWon = form.winner === side;
   const statusColor = hasWon ? 'accent' : 'textMuted';
+  const toggleWinner = () => form.toggleWinner(side);
   return (
     <Card isSelected={hasWon} style={tw`flex-1 items-center px-2 pt-2.5 border-2`}>
-      {/* The whole card chooses the winner; the score input lies over it. */}
-      <Touchable
-        isBackdrop
-        role="checkbox"
-        aria-checked={hasWon}
-        label={t('result.teamWon', { team })}
-        onPress={() => form.toggleWinner(side)}
+      {/* The whole card chooses the winner, but a screen reader's tap on it would hit the input. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        onPress={toggleWinner}
+        style={tw`absolute inset-0`}
       />
       <View style={[tw`self-stretch mb-2`, { pointerEvents: 'none' }]}>
         {names.map((name, index) => (
@@ -51,15 +52,18 @@ export default function TeamResultCard({ side, playerIds, form }) {
           ]}
         />
       </View>
-      <View
-        aria-hidden
-        style={[tw`flex-row items-center gap-1 max-w-full py-2`, { pointerEvents: 'none' }]}
+      <Touchable
+        role="checkbox"
+        aria-checked={hasWon}
+        label={t('result.teamWon', { team })}
+        onPress={toggleWinner}
+        style={tw`self-stretch flex-row items-center justify-center gap-1`}
       >
         <Icon name={hasWon ? 'trophy' : 'trophy-outline'} size={15} color={statusColor} />
         <AppText variant="small" color={statusColor} style={tw`shrink`}>
           {t(hasWon ? 'result.won' : 'result.tapIfWon')}
         </AppText>
-      </View>
+      </Touchable>
     </Card>
   );
 }
