@@ -2,6 +2,16 @@
  * Turns stored strings into state. A repair is `{ key, rawValue, value }`: the string that could
  * not be read in full (undefined when the key is missing), and the value that replaces it.
  */
+import { MATCH_TYPES, ROTATION_MODES } from '../constants/options.js';
+import { MS_PER_MINUTE } from '../constants/time.js';
+import { PLACEHOLDER_NAME, repairSession } from '../domain/repairSession.js';
+import {
+  DEFAULT_PREFERENCES,
+  preferencesSchema,
+  SESSION_COLLECTION_SCHEMAS,
+  sessionSchema,
+} from '../domain/schemas.js';
+
 import {
   COLLECTION_NAMES,
   FORMAT_VERSION,
@@ -17,15 +27,6 @@ import {
   salvageObjects,
   salvageRecords,
 } from './salvage.js';
-import { MATCH_TYPES, ROTATION_MODES } from '../constants/options.js';
-import { MS_PER_MINUTE } from '../constants/time.js';
-import { PLACEHOLDER_NAME, repairSession } from '../domain/repairSession.js';
-import {
-  DEFAULT_PREFERENCES,
-  preferencesSchema,
-  SESSION_COLLECTION_SCHEMAS,
-  sessionSchema,
-} from '../domain/schemas.js';
 
 const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 
