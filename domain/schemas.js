@@ -45,7 +45,7 @@ const countSchema = z.int().min(0);
 const scoreSchema = z.int('score').min(0, 'score').max(MAX_SCORE, 'score').nullable();
 
 export const playerNameSchema = createTextSchema(MAX_LENGTHS.playerName).min(1, 'required');
-export const titleSchema = createTextSchema(MAX_LENGTHS.title).min(1, 'required');
+const titleSchema = createTextSchema(MAX_LENGTHS.title).min(1, 'required');
 export const ratingSchema = z.int('rating').min(MIN_RATING, 'rating').max(MAX_RATING, 'rating');
 
 export const contactFieldsSchema = z.object({
@@ -71,7 +71,7 @@ export const groupFieldsSchema = z
 
 export const groupSchema = groupFieldsSchema.safeExtend({ id: idSchema });
 
-export const sessionFieldsSchema = z.object({
+const sessionFieldsSchema = z.object({
   name: titleSchema,
   sport: z.enum(SPORTS),
   date: z.iso.date('date'),
@@ -97,14 +97,14 @@ export const sessionFormSchema = sessionFieldsSchema.extend({
   courts: z.array(courtFieldsSchema.extend({ id: idSchema.optional() })).min(1, 'required'),
 });
 
-export const courtSchema = courtFieldsSchema.extend({
+const courtSchema = courtFieldsSchema.extend({
   id: idSchema,
   sessionId: idSchema,
   order: countSchema,
   state: z.enum(['free', 'playing', 'unavailable']),
 });
 
-export const playerSchema = z.object({
+const playerSchema = z.object({
   id: idSchema,
   sessionId: idSchema,
   /** Null for a guest. May refer to a contact that has been deleted. */
@@ -130,9 +130,9 @@ export const tagFieldsSchema = z.object({
   color: z.enum(TAG_COLORS),
 });
 
-export const tagSchema = tagFieldsSchema.extend({ id: idSchema, sessionId: idSchema });
+const tagSchema = tagFieldsSchema.extend({ id: idSchema, sessionId: idSchema });
 
-export const playerTagSchema = z.object({ sessionPlayerId: idSchema, tagId: idSchema });
+const playerTagSchema = z.object({ sessionPlayerId: idSchema, tagId: idSchema });
 
 export const matchResultSchema = z
   .object({
@@ -145,7 +145,7 @@ export const matchResultSchema = z
     path: ['scoreA'],
   });
 
-export const matchSchema = matchResultSchema
+const matchSchema = matchResultSchema
   .safeExtend({
     id: idSchema,
     sessionId: idSchema,

@@ -55,7 +55,7 @@ export default function SessionListScreen({ navigation }) {
     showOpenSession();
   }
 
-  function openMenu(session) {
+  function openSessionMenu(session) {
     const onEdit = () => navigation.navigate('SessionEditor', { isEditing: true });
     openSheet(<SessionCardMenu session={session} onEdit={onEdit} onDuplicated={showOpenSession} />);
   }
@@ -97,7 +97,7 @@ export default function SessionListScreen({ navigation }) {
                 session={item}
                 currentYear={currentYear}
                 onOpen={openSession}
-                onOpenMenu={openMenu}
+                onOpenMenu={openSessionMenu}
               />
             )
           }

@@ -67,6 +67,7 @@ export const SCREEN_STATES = {
   courts: ['club-night', openSession],
   'courts-mixed': ['busy-club', openSession],
   'courts-next-in-line': ['next-in-line', openSession],
+  'courts-overtime': ['overtime', openSession],
   'courts-one': ['one-court', openSession],
   'courts-forty': ['forty-courts', openSession],
   'courts-pickleball': ['pickleball', openSession],

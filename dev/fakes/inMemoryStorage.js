@@ -3,7 +3,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** The size of Android's CursorWindow. A larger value can be written but not read back. */
 export const MAX_VALUE_BYTES = 2 * BYTES_PER_MEGABYTE;
 /** The database size that the release configuration sets on Android. */
-export const MAX_TOTAL_BYTES = 512 * BYTES_PER_MEGABYTE;
+const MAX_TOTAL_BYTES = 512 * BYTES_PER_MEGABYTE;
 
 const textEncoder = new TextEncoder();
 

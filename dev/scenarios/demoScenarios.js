@@ -126,6 +126,14 @@ function buildNearEnd(scene) {
   createNight(scene, { endTime, playerCount: 14, courtCount: 2, roundCount: 3 });
 }
 
+function buildOvertime(scene) {
+  createNight(scene, { playerCount: 14, courtCount: 2 });
+  getOpenSession(scene).courts.forEach((court, index) => {
+    scene.setMinutesAgo([64, 26][index]);
+    scene.actions.startNextMatch({ courtId: court.id });
+  });
+}
+
 function buildEndedNight(scene) {
   buildClubNight(scene);
   scene.actions.endSession({ shouldFinishMatches: true });
@@ -166,6 +174,7 @@ export const DEMO_SCENARIOS = {
   'long-names': { build: buildLongNames },
   'group-conflict': { build: buildGroupConflict },
   'near-end': { build: buildNearEnd },
+  overtime: { build: buildOvertime },
   ended: { build: buildEndedNight },
   limits: { build: buildLimits },
 };

@@ -25,7 +25,7 @@ export function selectSessionCounts({ courts, players, matches }) {
   };
 }
 
-export function getDefaultColumnCount(courtCount) {
+function getDefaultColumnCount(courtCount) {
   return Math.max(1, Math.ceil(Math.sqrt(courtCount)));
 }
 

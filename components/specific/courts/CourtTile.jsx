@@ -39,7 +39,7 @@ export default function CourtTile({ courtId, width, height }) {
     height: height - HEADER_HEIGHT - COURT_INSET - 1,
   };
 
-  function openMenu() {
+  function openCourtMenu() {
     const askToEndMatch = () => replaceSheet(<FinishSheet matchId={matchId} isClosingCourt />);
     openSheet(<CourtMenuSheet courtId={courtId} onCloseInPlay={askToEndMatch} />);
   }
@@ -50,7 +50,7 @@ export default function CourtTile({ courtId, width, height }) {
     } else if (canStart) {
       runAction('startNextMatch', { courtId });
     } else {
-      openMenu();
+      openCourtMenu();
     }
   }
 
@@ -68,7 +68,7 @@ export default function CourtTile({ courtId, width, height }) {
           isBackdrop
           label={t('common.optionsFor', { name: court.name })}
           disabled={isReadOnly}
-          onPress={openMenu}
+          onPress={openCourtMenu}
         />
         <View
           style={[

@@ -31,10 +31,6 @@ export function getHeading(name) {
   return screen.getByRole('heading', { name });
 }
 
-export function queryHeading(name) {
-  return screen.queryByRole('heading', { name });
-}
-
 export function getLabel({ props }) {
   return props['aria-label'] ?? props.accessibilityLabel;
 }
