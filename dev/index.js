@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import AppRoot from '../app/AppRoot.jsx';
 import { createDeviceServices } from '../services/index.js';
+
 import { preparePreview } from './browser/preparePreview.js';
 
 function registerApp(services) {
