@@ -2,7 +2,7 @@
  * A transition has two ways to decline. An expected refusal is the value `{ refusal: { code } }`,
  * which the interface translates. An illegal input throws IllegalTransitionError.
  */
-import { MAX_COUNTS } from '../constants/limits.js';
+import { BYTES_PER_MEGABYTE, MAX_COUNTS } from '../constants/limits.js';
 
 export class IllegalTransitionError extends Error {
   name = 'IllegalTransitionError';
@@ -21,6 +21,10 @@ export function createRefusal(code, details) {
 /** Returns a refusal when `count` exceeds `MAX_COUNTS[item]`, otherwise null. */
 export function checkLimit(item, count) {
   return count > MAX_COUNTS[item] ? createRefusal('limit', { item, max: MAX_COUNTS[item] }) : null;
+}
+
+export function createSizeRefusal(maxBytes) {
+  return createRefusal('fileTooLarge', { maxMegabytes: maxBytes / BYTES_PER_MEGABYTE });
 }
 
 /** `fieldErrors` maps a dotted field path to `{ code, ...parameters }`. */

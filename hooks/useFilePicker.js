@@ -1,6 +1,5 @@
-import { BYTES_PER_MEGABYTE } from '../constants/limits.js';
 import { useServices } from '../context/AppContext.js';
-import { createRefusal } from '../domain/refusals.js';
+import { createRefusal, createSizeRefusal } from '../domain/refusals.js';
 
 async function readPickedFile(files, maxBytes) {
   const file = await files.pickFile();
@@ -8,7 +7,7 @@ async function readPickedFile(files, maxBytes) {
     return {};
   }
   if (file.size > maxBytes) {
-    return createRefusal('fileTooLarge', { maxMegabytes: maxBytes / BYTES_PER_MEGABYTE });
+    return createSizeRefusal(maxBytes);
   }
   return { file: { name: file.name, bytes: await file.readBytes() } };
 }

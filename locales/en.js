@@ -645,6 +645,8 @@ export default {
     fileTooLarge: 'That is over the limit of %{maxMegabytes} MB. Nothing was changed.',
     fileUnreadable: 'Could not read that file. Save it to this device and try again.',
     unsupportedFile: 'A .%{extension} file cannot be read. Save it as CSV and choose that file.',
+    backupTooLarge:
+      'The backup would be over the limit of %{maxMegabytes} MB. Export and delete old sessions first.',
     backupTruncated:
       'This backup is incomplete: the file was cut short. Copy it again. Nothing was changed.',
     backupForeign: 'This file is not a RallyRota backup. Nothing was changed.',

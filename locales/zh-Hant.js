@@ -623,6 +623,7 @@ export default {
     fileTooLarge: '超過 %{maxMegabytes} MB 的上限，資料沒有更動。',
     fileUnreadable: '無法讀取這個檔案，請先存到這台裝置再試一次。',
     unsupportedFile: '無法讀取 .%{extension} 檔，請另存成 CSV 後再選一次。',
+    backupTooLarge: '備份會超過 %{maxMegabytes} MB 的上限，請先匯出並刪除舊的場次。',
     backupTruncated: '這個備份檔不完整，請重新複製一次。資料沒有更動。',
     backupForeign: '這不是輪場的備份檔。資料沒有更動。',
     backupNewer: '這個備份來自較新的版本，請先更新輪場。資料沒有更動。',

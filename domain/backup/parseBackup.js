@@ -1,9 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
-import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES, MAX_COUNTS } from '../../constants/limits.js';
+import { MAX_BACKUP_BYTES, MAX_COUNTS } from '../../constants/limits.js';
 import { indexById } from '../../utils/collections.js';
-import { createRefusal } from '../refusals.js';
+import { createRefusal, createSizeRefusal } from '../refusals.js';
 import { repairSession } from '../repairSession.js';
 import {
   contactSchema,
@@ -130,7 +130,7 @@ async function parseContents(file) {
  */
 export async function parseBackup(bytes) {
   if (bytes.length > MAX_BACKUP_BYTES) {
-    return createRefusal('fileTooLarge', { maxMegabytes: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE });
+    return createSizeRefusal(MAX_BACKUP_BYTES);
   }
   const text = legacyHookDecode(bytes, 'utf-8');
   await yieldToEventLoop();

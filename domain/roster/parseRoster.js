@@ -5,10 +5,10 @@
  * docs/importing.md lists the rules.
  */
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { MAX_ROSTER_BYTES } from '../../constants/limits.js';
-import { createRefusal } from '../refusals.js';
+import { isOverByteLimit } from '../../utils/byteLength.js';
+import { createRefusal, createSizeRefusal } from '../refusals.js';
 
 import { parseList } from './parseList.js';
 import { parseTable } from './parseTable.js';
@@ -18,10 +18,6 @@ const TABLE_EXTENSIONS = ['csv', 'tsv'];
 /** Some document providers report a file name with no extension. */
 const TEXT_EXTENSIONS = ['txt', 'text', ''];
 
-function createSizeRefusal() {
-  return createRefusal('fileTooLarge', { maxMegabytes: MAX_ROSTER_BYTES / 2 ** 20 });
-}
-
 function parseText(rawText, isTableFile) {
   const text = rawText.replace(/\r\n?/g, '\n');
   const table = detectTable(text, isTableFile);
@@ -30,8 +26,8 @@ function parseText(rawText, isTableFile) {
 
 /** Returns `{ roster }`, or the refusal `fileTooLarge`. */
 export function parsePastedRoster(text) {
-  if (text.length > MAX_ROSTER_BYTES || utf8fromStringLoose(text).length > MAX_ROSTER_BYTES) {
-    return createSizeRefusal();
+  if (isOverByteLimit(text, MAX_ROSTER_BYTES)) {
+    return createSizeRefusal(MAX_ROSTER_BYTES);
   }
   return { roster: parseText(text, false) };
 }
@@ -47,7 +43,7 @@ export function parseRosterFile({ name, bytes, encoding = 'utf-8' }) {
     return createRefusal('unsupportedFile', { extension });
   }
   if (bytes.byteLength > MAX_ROSTER_BYTES) {
-    return createSizeRefusal();
+    return createSizeRefusal(MAX_ROSTER_BYTES);
   }
   const text = legacyHookDecode(bytes, encoding);
   return { roster: parseText(text, isTableFile), hasUndecodableText: text.includes('\ufffd') };
