@@ -12,6 +12,7 @@ export default function DoubleTapGuard() {
   }, []);
   return isActive ? (
     <View
+      testID="double-tap-guard"
       collapsable={false}
       onStartShouldSetResponder={() => true}
       style={StyleSheet.absoluteFill}

@@ -22,10 +22,14 @@ export function createPageDriver(page, locale) {
     return locators.reduce((union, locator) => union.or(locator)).first();
   }
 
-  async function tap(name) {
-    await findControl(name).click();
+  /** Playwright would scroll the page while it retries a click that the guard takes. */
+  async function tapLocator(locator) {
+    await page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+    await locator.click();
     tapCount += 1;
   }
+
+  const tap = (name) => tapLocator(findControl(name));
 
   async function chooseFile(controlName, fileName, content) {
     const chooserPromise = page.waitForEvent('filechooser');
@@ -45,6 +49,7 @@ export function createPageDriver(page, locale) {
     errors,
     findControl,
     tap,
+    tapLocator,
     chooseFile,
     /** Taps the control whose name is the string `key`. */
     tapKey: (key, parameters) => tap(t(key, parameters)),

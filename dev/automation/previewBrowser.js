@@ -35,7 +35,9 @@ export async function startPreviewBrowser(launchOptions) {
   async function openApp({ viewport = VIEWPORTS.phone, contextOptions, ...query } = {}) {
     const context = await browser.newContext({
       viewport,
-      locale: 'en-US',
+      // The screens that appear before the preferences are read follow the device.
+      locale: query.locale === 'zh-Hant' ? 'zh-TW' : 'en-US',
+      colorScheme: query.appearance ?? 'light',
       permissions: ['clipboard-read', 'clipboard-write'],
       ...contextOptions,
     });

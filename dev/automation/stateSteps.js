@@ -27,9 +27,9 @@ export const swapFirstPlayer = tapMatching('^%s$', 'swap.swapPlayer', { name: '.
 /** Taps the checkboxes at `indexes`, in document order. */
 export const tapCheckboxes =
   (...indexes) =>
-  async ({ page }) => {
+  async ({ page, tapLocator }) => {
     for (const index of indexes) {
-      await page.getByRole('checkbox').nth(index).click();
+      await tapLocator(page.getByRole('checkbox').nth(index));
     }
   };
 
