@@ -81,7 +81,7 @@ export default function CourtTile({ courtId, width, height }) {
             variant="strong"
             color={court.state === 'unavailable' ? 'textMuted' : 'text'}
             numberOfLines={1}
-            style={tw`grow basis-17.5`}
+            style={match ? tw`grow basis-17.5` : tw`grow basis-20`}
           >
             {court.name}
           </AppText>
