@@ -1,4 +1,5 @@
 import { findTimeOfDay } from '../../utils/dates.js';
+import { memoizeByReference } from '../../utils/memoize.js';
 import { compareText } from '../../utils/text.js';
 
 import { selectFirstStartTime, selectTypicalDurationMs } from './matches.js';
@@ -14,16 +15,17 @@ export function partitionSessions(sessions) {
   };
 }
 
-/** Safe on a closed session, whose records have not been validated. */
-export function selectSessionCounts({ courts, players, matches }) {
-  return {
-    courtCount: courts.length,
-    playerCount: players.length,
-    matchCount: matches.filter((match) => match.state === 'finished').length,
-    playingCount: matches.filter((match) => match.state === 'onCourt').length,
-    queuedCount: matches.filter((match) => match.state === 'queued').length,
-  };
-}
+/**
+ * Safe on a closed session, whose records have not been validated. Memoized, because the session
+ * cards stay mounted under Session home and select this at every action there.
+ */
+export const selectSessionCounts = memoizeByReference(({ courts, players, matches }) => ({
+  courtCount: courts.length,
+  playerCount: players.length,
+  matchCount: matches.filter((match) => match.state === 'finished').length,
+  playingCount: matches.filter((match) => match.state === 'onCourt').length,
+  queuedCount: matches.filter((match) => match.state === 'queued').length,
+}));
 
 function getDefaultColumnCount(courtCount) {
   return Math.max(1, Math.ceil(Math.sqrt(courtCount)));
