@@ -9,6 +9,7 @@ import { memoizeByReference } from '../utils/memoize.js';
 import { parseFields } from './refusals.js';
 import { contactFieldsSchema } from './schemas.js';
 import { getNameKey, getProfile } from './selectors/contacts.js';
+import { isProvisional } from './selectors/matches.js';
 
 /** Without a session (`data` is null) a guest has nowhere to join, so starts unticked. */
 export function createPreviewRow(player, key, data) {
@@ -116,7 +117,7 @@ export function resolvePreviewRows(rows, data, contacts) {
 
 /** The session's present players whom no ticked row names. Empty once the session has a match. */
 export function findUnlistedPlayerIds(resolvedRows, data) {
-  if (data === null || data.matches.some((match) => match.state !== 'queued' || match.isLocked)) {
+  if (data === null || !data.matches.every(isProvisional)) {
     return [];
   }
   const listedIds = new Set(

@@ -23,8 +23,8 @@ export function checkLimit(item, count) {
   return count > MAX_COUNTS[item] ? createRefusal('limit', { item, max: MAX_COUNTS[item] }) : null;
 }
 
-export function createSizeRefusal(maxBytes) {
-  return createRefusal('fileTooLarge', { maxMegabytes: maxBytes / BYTES_PER_MEGABYTE });
+export function createSizeRefusal(maxBytes, code = 'fileTooLarge') {
+  return createRefusal(code, { maxMegabytes: maxBytes / BYTES_PER_MEGABYTE });
 }
 
 /** `fieldErrors` maps a dotted field path to `{ code, ...parameters }`. */

@@ -20,10 +20,7 @@ export function useBackupExport() {
   /** A file that Restore would refuse is not written, so that nobody relies on it. */
   function shareBackup(text) {
     if (isOverByteLimit(text, MAX_BACKUP_BYTES)) {
-      return showRefusal({
-        ...createSizeRefusal(MAX_BACKUP_BYTES).refusal,
-        code: 'backupTooLarge',
-      });
+      return showRefusal(createSizeRefusal(MAX_BACKUP_BYTES, 'backupTooLarge').refusal);
     }
     return exportFile(`RallyRota backup ${toCalendarDate(clock.getTime())}`, 'json', text);
   }

@@ -4,6 +4,7 @@
  */
 import { parseArgs } from 'node:util';
 
+import { getMedian } from '../benchmarks/speed/report.js';
 import { startPreviewBrowser } from '../dev/automation/previewBrowser.js';
 
 const RUN_COUNT = 7;
@@ -41,10 +42,6 @@ function recordTapDurations() {
     },
     { capture: true },
   );
-}
-
-function getMedian(values) {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
 }
 
 async function measureScenario(preview, scenario) {

@@ -12,6 +12,10 @@ export function hasPlayer(lineup, playerId) {
   return lineup.teamA.includes(playerId) || lineup.teamB.includes(playerId);
 }
 
+export function isProvisional(match) {
+  return match.state === 'queued' && !match.isLocked;
+}
+
 export function getMatchDurationMs(match) {
   return match.startedAt === null ? 0 : Math.max(0, match.endedAt - match.startedAt);
 }

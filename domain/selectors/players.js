@@ -3,7 +3,7 @@ import { memoizeByReference, memoizeLatest } from '../../utils/memoize.js';
 
 import { getNameKey, getProfile } from './contacts.js';
 import { createDisplayNames } from './displayNames.js';
-import { hasPlayer } from './matches.js';
+import { hasPlayer, isProvisional } from './matches.js';
 
 export const indexPlayers = memoizeByReference(indexById);
 
@@ -91,7 +91,5 @@ export function selectPlayerGroups(data, player, groups) {
 
 /** True when the player is in no match other than a provisional one. */
 export function selectCanRemovePlayer(data, playerId) {
-  return data.matches.every(
-    (match) => !hasPlayer(match, playerId) || (match.state === 'queued' && !match.isLocked),
-  );
+  return data.matches.every((match) => !hasPlayer(match, playerId) || isProvisional(match));
 }

@@ -1,7 +1,7 @@
 import { MAX_COUNTS } from '../../constants/limits.js';
 import { updateById } from '../../utils/collections.js';
 import { assertLegal, checkLimit, createRefusal } from '../refusals.js';
-import { selectUnlockedPlayers } from '../rotation/waitingOrder.js';
+import { selectUnlockedPlayers, selectUnqueuedPlayers } from '../rotation/waitingOrder.js';
 import { isValidLineup } from '../schemas.js';
 import { getPlayerIds, selectFreeCourts, selectQueue } from '../selectors/matches.js';
 import { selectIsNextInLine, selectMatchSize } from '../selectors/queue.js';
@@ -27,12 +27,10 @@ export function fillQueue(data, context) {
 
 /** The refusal that explains why fillQueue added no match to `data`. */
 export function explainUnfilledQueue(data) {
-  const queue = selectQueue(data);
-  if (queue.length >= getTargetLength(data)) {
+  if (selectQueue(data).length >= getTargetLength(data)) {
     return createRefusal('queueFull');
   }
-  const waitingCount = data.players.filter((player) => player.status === 'waiting').length;
-  const unqueuedCount = waitingCount - queue.flatMap(getPlayerIds).length;
+  const unqueuedCount = selectUnqueuedPlayers(data).length;
   return (
     checkLimit('matches', data.matches.length + 1) ??
     createRefusal(unqueuedCount < selectMatchSize(data) ? 'notEnoughPlayers' : 'groupsDoNotFit')

@@ -1,6 +1,7 @@
 import { MAX_LENGTHS } from '../../constants/limits.js';
 import { countCodePoints } from '../../utils/text.js';
 import { assertLegal } from '../refusals.js';
+import { selectWaitingOrder } from '../rotation/waitingOrder.js';
 import { getProfile } from '../selectors/contacts.js';
 import { selectOnCourtMatches, selectQueue } from '../selectors/matches.js';
 import { selectPlayEndTime } from '../selectors/waits.js';
@@ -71,7 +72,7 @@ export function duplicateSession(source, { nameSuffix, date, isAbsent = false },
 }
 
 function getWaitingPlayerIds(data) {
-  return data.players.filter((player) => player.status === 'waiting').map((player) => player.id);
+  return selectWaitingOrder(data).map((player) => player.id);
 }
 
 /** Finishes or cancels the matches on court, drops the queue and archives the session. */
